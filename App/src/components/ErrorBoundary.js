@@ -1,0 +1,17 @@
+import { Component } from 'react';
+
+/** Shows `renderFallback(retry)` in place of children that threw while rendering. */
+export class ErrorBoundary extends Component {
+  state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  render() {
+    const { renderFallback, children } = this.props;
+    return this.state.hasError
+      ? renderFallback(() => this.setState({ hasError: false }))
+      : children;
+  }
+}

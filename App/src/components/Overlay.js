@@ -1,0 +1,37 @@
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import Modal from 'react-native-modal';
+import { useTheme, useTransitionDuration } from '../theme';
+
+export const MODAL_ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
+
+/** The modal layer under dialogs and menus. `onHidden` runs once it has left the screen. */
+export function Overlay({ isVisible, onClose, onHidden, scrimOpacity = 0.55, style, ...props }) {
+  const { colors } = useTheme();
+  const { width, height } = useWindowDimensions();
+  const duration = useTransitionDuration();
+  return (
+    <Modal
+      isVisible={isVisible}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      onModalHide={onHidden}
+      animationIn="fadeIn"
+      animationOut="fadeOut"
+      animationInTiming={duration}
+      animationOutTiming={duration}
+      backdropTransitionInTiming={duration}
+      backdropTransitionOutTiming={duration}
+      backdropColor={colors.scrim}
+      backdropOpacity={scrimOpacity}
+      deviceWidth={width}
+      deviceHeight={height}
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={MODAL_ORIENTATIONS}
+      style={[styles.modal, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ modal: { margin: 0 } });

@@ -1,0 +1,62 @@
+import { useEffect, useRef } from 'react';
+import RawBottomSheet from 'react-native-raw-bottom-sheet';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles, useTransitionDuration } from '../theme';
+import { EntranceView } from './EntranceView';
+import { MODAL_ORIENTATIONS } from './Overlay';
+
+const MODAL_PROPS = {
+  statusBarTranslucent: true,
+  navigationBarTranslucent: true,
+  supportedOrientations: MODAL_ORIENTATIONS,
+  animationType: 'slide',
+};
+
+/**
+ * A modal bottom sheet for narrow windows, with no scrim, so that the model stays visible above it.
+ * `onClose` reports a dismissal by the user. Nest dialogs inside `children`.
+ */
+export function Sheet({ isVisible, height, onClose, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const duration = useTransitionDuration();
+  const sheetRef = useRef(null);
+
+  useEffect(() => {
+    if (isVisible) sheetRef.current.open();
+  }, [isVisible]);
+
+  // The library keeps the callbacks of its first render, so each opening mounts a new sheet.
+  if (!isVisible) return null;
+  return (
+    <RawBottomSheet
+      ref={sheetRef}
+      height={height}
+      draggable
+      closeOnPressBack
+      openDuration={duration}
+      closeDuration={0}
+      onClose={onClose}
+      customModalProps={MODAL_PROPS}
+      customStyles={{
+        wrapper: styles.wrapper,
+        draggableIcon: styles.handle,
+        // Without an explicit height the sheet can open with a height of zero.
+        container: [styles.container, { height, paddingBottom: insets.bottom }],
+      }}
+    >
+      <EntranceView style={styles.content}>{children}</EntranceView>
+    </RawBottomSheet>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii }) => ({
+  wrapper: { backgroundColor: colors.transparent },
+  handle: { backgroundColor: colors.border },
+  container: {
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
+    backgroundColor: colors.surface,
+  },
+  content: { flex: 1 },
+}));
