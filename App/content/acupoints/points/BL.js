@@ -6,6 +6,12 @@ export const BL_POINTS = [
     pinyin: 'Jīngmíng',
     aliases: ['泪孔'],
     intersectingMeridianIds: ['ST', 'SI', 'BL', 'yinqiao', 'yangqiao'],
+    placement: {
+      type: 'adjacent',
+      landmark: 'innerCanthus',
+      aspect: 'anterior',
+      offsetMm: { medial: 3, superior: 3 },
+    },
   },
   {
     code: 'BL2',
@@ -13,12 +19,20 @@ export const BL_POINTS = [
     nameTraditional: '攢竹',
     pinyin: 'Cuánzhú',
     aliases: ['员在', '员柱', '始光', '夜光', '明光', '光明'],
+    placement: { type: 'landmark', landmark: 'eyebrowMedialEnd' },
   },
   {
     code: 'BL3',
     nameZh: '眉冲',
     nameTraditional: '眉衝',
     pinyin: 'Méichōng',
+    placement: {
+      type: 'scalp',
+      origin: 'anteriorHairline',
+      direction: 'above',
+      offsetCun: 0.5,
+      verticalWith: 'eyebrowMedialEnd',
+    },
   },
   {
     code: 'BL4',
@@ -26,18 +40,39 @@ export const BL_POINTS = [
     nameTraditional: '曲差',
     pinyin: 'Qūchā',
     aliases: ['鼻冲'],
+    placement: {
+      type: 'scalp',
+      origin: 'anteriorHairline',
+      direction: 'above',
+      offsetCun: 0.5,
+      lateralCun: 1.5,
+    },
   },
   {
     code: 'BL5',
     nameZh: '五处',
     nameTraditional: '五處',
     pinyin: 'Wǔchù',
+    placement: {
+      type: 'scalp',
+      origin: 'anteriorHairline',
+      direction: 'above',
+      offsetCun: 1,
+      lateralCun: 1.5,
+    },
   },
   {
     code: 'BL6',
     nameZh: '承光',
     nameTraditional: '承光',
     pinyin: 'Chéngguāng',
+    placement: {
+      type: 'scalp',
+      origin: 'anteriorHairline',
+      direction: 'above',
+      offsetCun: 2.5,
+      lateralCun: 1.5,
+    },
   },
   {
     code: 'BL7',
@@ -45,6 +80,13 @@ export const BL_POINTS = [
     nameTraditional: '通天',
     pinyin: 'Tōngtiān',
     aliases: ['天臼'],
+    placement: {
+      type: 'scalp',
+      origin: 'anteriorHairline',
+      direction: 'above',
+      offsetCun: 4,
+      lateralCun: 1.5,
+    },
   },
   {
     code: 'BL8',
@@ -52,18 +94,39 @@ export const BL_POINTS = [
     nameTraditional: '絡卻',
     pinyin: 'Luòquè',
     aliases: ['强阳', '脑盖'],
+    placement: {
+      type: 'scalp',
+      origin: 'anteriorHairline',
+      direction: 'above',
+      offsetCun: 5.5,
+      lateralCun: 1.5,
+    },
   },
   {
     code: 'BL9',
     nameZh: '玉枕',
     nameTraditional: '玉枕',
     pinyin: 'Yùzhěn',
+    placement: {
+      type: 'offset',
+      origin: 'GV17',
+      direction: 'lateral',
+      offsetCun: 1.3,
+      scale: 'occiput',
+      aspect: 'posterior',
+    },
   },
   {
     code: 'BL10',
     nameZh: '天柱',
     nameTraditional: '天柱',
     pinyin: 'Tiānzhù',
+    placement: {
+      type: 'intersection',
+      verticalWith: 'trapeziusLateralBorder',
+      levelWith: 'GV15',
+      aspect: 'posterior',
+    },
   },
   {
     code: 'BL11',
@@ -72,6 +135,7 @@ export const BL_POINTS = [
     pinyin: 'Dàzhù',
     categories: [{ type: 'influential', meridianId: 'BL', influences: 'bone' }],
     intersectingMeridianIds: ['SI', 'BL'],
+    placement: { type: 'back', vertebra: 'T1', lateralCun: 1.5 },
   },
   {
     code: 'BL12',
@@ -80,6 +144,7 @@ export const BL_POINTS = [
     pinyin: 'Fēngmén',
     aliases: ['热府'],
     intersectingMeridianIds: ['BL', 'GV'],
+    placement: { type: 'back', vertebra: 'T2', lateralCun: 1.5 },
   },
   {
     code: 'BL13',
@@ -88,6 +153,7 @@ export const BL_POINTS = [
     traditionalVariants: ['肺兪'],
     pinyin: 'Fèishū',
     categories: [{ type: 'backShu', meridianId: 'LU' }],
+    placement: { type: 'back', vertebra: 'T3', lateralCun: 1.5 },
   },
   {
     code: 'BL14',
@@ -97,6 +163,7 @@ export const BL_POINTS = [
     pinyin: 'Juéyīnshū',
     aliases: ['厥俞'],
     categories: [{ type: 'backShu', meridianId: 'PC' }],
+    placement: { type: 'back', vertebra: 'T4', lateralCun: 1.5 },
   },
   {
     code: 'BL15',
@@ -105,6 +172,7 @@ export const BL_POINTS = [
     traditionalVariants: ['心兪'],
     pinyin: 'Xīnshū',
     categories: [{ type: 'backShu', meridianId: 'HT' }],
+    placement: { type: 'back', vertebra: 'T5', lateralCun: 1.5 },
   },
   {
     code: 'BL16',
@@ -112,6 +180,7 @@ export const BL_POINTS = [
     nameTraditional: '督俞',
     traditionalVariants: ['督兪'],
     pinyin: 'Dūshū',
+    placement: { type: 'back', vertebra: 'T6', lateralCun: 1.5 },
   },
   {
     code: 'BL17',
@@ -121,6 +190,7 @@ export const BL_POINTS = [
     pinyin: 'Géshū',
     aliases: ['鬲俞'],
     categories: [{ type: 'influential', meridianId: 'BL', influences: 'blood' }],
+    placement: { type: 'back', vertebra: 'T7', lateralCun: 1.5 },
   },
   {
     code: 'BL18',
@@ -129,6 +199,7 @@ export const BL_POINTS = [
     traditionalVariants: ['肝兪'],
     pinyin: 'Gānshū',
     categories: [{ type: 'backShu', meridianId: 'LR' }],
+    placement: { type: 'back', vertebra: 'T9', lateralCun: 1.5 },
   },
   {
     code: 'BL19',
@@ -137,6 +208,7 @@ export const BL_POINTS = [
     traditionalVariants: ['膽兪'],
     pinyin: 'Dǎnshū',
     categories: [{ type: 'backShu', meridianId: 'GB' }],
+    placement: { type: 'back', vertebra: 'T10', lateralCun: 1.5 },
   },
   {
     code: 'BL20',
@@ -145,6 +217,7 @@ export const BL_POINTS = [
     traditionalVariants: ['脾兪'],
     pinyin: 'Píshū',
     categories: [{ type: 'backShu', meridianId: 'SP' }],
+    placement: { type: 'back', vertebra: 'T11', lateralCun: 1.5 },
   },
   {
     code: 'BL21',
@@ -153,6 +226,7 @@ export const BL_POINTS = [
     traditionalVariants: ['胃兪'],
     pinyin: 'Wèishū',
     categories: [{ type: 'backShu', meridianId: 'ST' }],
+    placement: { type: 'back', vertebra: 'T12', lateralCun: 1.5 },
   },
   {
     code: 'BL22',
@@ -161,6 +235,7 @@ export const BL_POINTS = [
     traditionalVariants: ['三焦兪'],
     pinyin: 'Sānjiāoshū',
     categories: [{ type: 'backShu', meridianId: 'TE' }],
+    placement: { type: 'back', vertebra: 'L1', lateralCun: 1.5 },
   },
   {
     code: 'BL23',
@@ -169,6 +244,7 @@ export const BL_POINTS = [
     traditionalVariants: ['腎兪'],
     pinyin: 'Shènshū',
     categories: [{ type: 'backShu', meridianId: 'KI' }],
+    placement: { type: 'back', vertebra: 'L2', lateralCun: 1.5 },
   },
   {
     code: 'BL24',
@@ -176,6 +252,7 @@ export const BL_POINTS = [
     nameTraditional: '氣海俞',
     traditionalVariants: ['氣海兪'],
     pinyin: 'Qìhǎishū',
+    placement: { type: 'back', vertebra: 'L3', lateralCun: 1.5 },
   },
   {
     code: 'BL25',
@@ -184,6 +261,7 @@ export const BL_POINTS = [
     traditionalVariants: ['大腸兪'],
     pinyin: 'Dàchángshū',
     categories: [{ type: 'backShu', meridianId: 'LI' }],
+    placement: { type: 'back', vertebra: 'L4', lateralCun: 1.5 },
   },
   {
     code: 'BL26',
@@ -191,6 +269,7 @@ export const BL_POINTS = [
     nameTraditional: '關元俞',
     traditionalVariants: ['關元兪'],
     pinyin: 'Guānyuánshū',
+    placement: { type: 'back', vertebra: 'L5', lateralCun: 1.5 },
   },
   {
     code: 'BL27',
@@ -199,6 +278,7 @@ export const BL_POINTS = [
     traditionalVariants: ['小腸兪'],
     pinyin: 'Xiǎochángshū',
     categories: [{ type: 'backShu', meridianId: 'SI' }],
+    placement: { type: 'sacrum', sacralForamen: 1, lateralCun: 1.5 },
   },
   {
     code: 'BL28',
@@ -207,6 +287,7 @@ export const BL_POINTS = [
     traditionalVariants: ['膀胱兪'],
     pinyin: 'Pángguāngshū',
     categories: [{ type: 'backShu', meridianId: 'BL' }],
+    placement: { type: 'sacrum', sacralForamen: 2, lateralCun: 1.5 },
   },
   {
     code: 'BL29',
@@ -215,6 +296,7 @@ export const BL_POINTS = [
     traditionalVariants: ['中膂兪'],
     pinyin: 'Zhōnglǚshū',
     aliases: ['脊内俞'],
+    placement: { type: 'sacrum', sacralForamen: 3, lateralCun: 1.5 },
   },
   {
     code: 'BL30',
@@ -222,30 +304,35 @@ export const BL_POINTS = [
     nameTraditional: '白環俞',
     traditionalVariants: ['白環兪'],
     pinyin: 'Báihuánshū',
+    placement: { type: 'sacrum', sacralForamen: 4, lateralCun: 1.5 },
   },
   {
     code: 'BL31',
     nameZh: '上髎',
     nameTraditional: '上髎',
     pinyin: 'Shàngliáo',
+    placement: { type: 'sacrum', sacralForamen: 1 },
   },
   {
     code: 'BL32',
     nameZh: '次髎',
     nameTraditional: '次髎',
     pinyin: 'Cìliáo',
+    placement: { type: 'sacrum', sacralForamen: 2 },
   },
   {
     code: 'BL33',
     nameZh: '中髎',
     nameTraditional: '中髎',
     pinyin: 'Zhōngliáo',
+    placement: { type: 'sacrum', sacralForamen: 3 },
   },
   {
     code: 'BL34',
     nameZh: '下髎',
     nameTraditional: '下髎',
     pinyin: 'Xiàliáo',
+    placement: { type: 'sacrum', sacralForamen: 4 },
   },
   {
     code: 'BL35',
@@ -253,6 +340,7 @@ export const BL_POINTS = [
     nameTraditional: '會陽',
     pinyin: 'Huìyáng',
     aliases: ['利机'],
+    placement: { type: 'sacrum', level: 'coccyxTip', lateralCun: 0.5 },
   },
   {
     code: 'BL36',
@@ -260,18 +348,33 @@ export const BL_POINTS = [
     nameTraditional: '承扶',
     pinyin: 'Chéngfú',
     aliases: ['肉郄', '阴关', '皮部'],
+    placement: { type: 'landmark', landmark: 'glutealFold' },
   },
   {
     code: 'BL37',
     nameZh: '殷门',
     nameTraditional: '殷門',
     pinyin: 'Yīnmén',
+    placement: {
+      type: 'segment',
+      line: 'thighPosterior',
+      origin: 'glutealFold',
+      direction: 'below',
+      offsetCun: 6,
+    },
   },
   {
     code: 'BL38',
     nameZh: '浮郄',
     nameTraditional: '浮郄',
     pinyin: 'Fúxì',
+    placement: {
+      type: 'segment',
+      line: 'bicepsFemorisMedialBorder',
+      origin: 'poplitealCrease',
+      direction: 'above',
+      offsetCun: 1,
+    },
   },
   {
     code: 'BL39',
@@ -279,6 +382,12 @@ export const BL_POINTS = [
     nameTraditional: '委陽',
     pinyin: 'Wěiyáng',
     categories: [{ type: 'lowerSea', meridianId: 'TE' }],
+    placement: {
+      type: 'adjacent',
+      landmark: 'bicepsFemorisTendon',
+      aspect: 'posterior',
+      offsetMm: { medial: 8 },
+    },
   },
   {
     code: 'BL40',
@@ -291,6 +400,7 @@ export const BL_POINTS = [
       { type: 'lowerSea', meridianId: 'BL' },
     ],
     fiveElement: 'earth',
+    placement: { type: 'landmark', landmark: 'poplitealCrease' },
   },
   {
     code: 'BL41',
@@ -298,6 +408,7 @@ export const BL_POINTS = [
     nameTraditional: '附分',
     pinyin: 'Fùfēn',
     intersectingMeridianIds: ['SI', 'BL'],
+    placement: { type: 'back', vertebra: 'T2', lateralCun: 3 },
   },
   {
     code: 'BL42',
@@ -305,6 +416,7 @@ export const BL_POINTS = [
     nameTraditional: '魄戶',
     traditionalVariants: ['魄户'],
     pinyin: 'Pòhù',
+    placement: { type: 'back', vertebra: 'T3', lateralCun: 3 },
   },
   {
     code: 'BL43',
@@ -312,18 +424,21 @@ export const BL_POINTS = [
     nameTraditional: '膏肓',
     pinyin: 'Gāohuāng',
     aliases: ['膏肓俞'],
+    placement: { type: 'back', vertebra: 'T4', lateralCun: 3 },
   },
   {
     code: 'BL44',
     nameZh: '神堂',
     nameTraditional: '神堂',
     pinyin: 'Shéntáng',
+    placement: { type: 'back', vertebra: 'T5', lateralCun: 3 },
   },
   {
     code: 'BL45',
     nameZh: '譩譆',
     nameTraditional: '譩譆',
     pinyin: 'Yìxǐ',
+    placement: { type: 'back', vertebra: 'T6', lateralCun: 3 },
   },
   {
     code: 'BL46',
@@ -331,36 +446,42 @@ export const BL_POINTS = [
     nameTraditional: '膈關',
     pinyin: 'Géguān',
     aliases: ['鬲关'],
+    placement: { type: 'back', vertebra: 'T7', lateralCun: 3 },
   },
   {
     code: 'BL47',
     nameZh: '魂门',
     nameTraditional: '魂門',
     pinyin: 'Húnmén',
+    placement: { type: 'back', vertebra: 'T9', lateralCun: 3 },
   },
   {
     code: 'BL48',
     nameZh: '阳纲',
     nameTraditional: '陽綱',
     pinyin: 'Yánggāng',
+    placement: { type: 'back', vertebra: 'T10', lateralCun: 3 },
   },
   {
     code: 'BL49',
     nameZh: '意舍',
     nameTraditional: '意舍',
     pinyin: 'Yìshè',
+    placement: { type: 'back', vertebra: 'T11', lateralCun: 3 },
   },
   {
     code: 'BL50',
     nameZh: '胃仓',
     nameTraditional: '胃倉',
     pinyin: 'Wèicāng',
+    placement: { type: 'back', vertebra: 'T12', lateralCun: 3 },
   },
   {
     code: 'BL51',
     nameZh: '肓门',
     nameTraditional: '肓門',
     pinyin: 'Huāngmén',
+    placement: { type: 'back', vertebra: 'L1', lateralCun: 3 },
   },
   {
     code: 'BL52',
@@ -368,24 +489,34 @@ export const BL_POINTS = [
     nameTraditional: '志室',
     pinyin: 'Zhìshì',
     aliases: ['精宫'],
+    placement: { type: 'back', vertebra: 'L2', lateralCun: 3 },
   },
   {
     code: 'BL53',
     nameZh: '胞肓',
     nameTraditional: '胞肓',
     pinyin: 'Bāohuāng',
+    placement: { type: 'sacrum', sacralForamen: 2, lateralCun: 3 },
   },
   {
     code: 'BL54',
     nameZh: '秩边',
     nameTraditional: '秩邊',
     pinyin: 'Zhìbiān',
+    placement: { type: 'sacrum', sacralForamen: 4, lateralCun: 3 },
   },
   {
     code: 'BL55',
     nameZh: '合阳',
     nameTraditional: '合陽',
     pinyin: 'Héyáng',
+    placement: {
+      type: 'segment',
+      line: 'calfMidline',
+      origin: 'poplitealCrease',
+      direction: 'below',
+      offsetCun: 2,
+    },
   },
   {
     code: 'BL56',
@@ -393,6 +524,13 @@ export const BL_POINTS = [
     nameTraditional: '承筋',
     pinyin: 'Chéngjīn',
     aliases: ['腨肠', '直肠'],
+    placement: {
+      type: 'segment',
+      line: 'calfMidline',
+      origin: 'poplitealCrease',
+      direction: 'below',
+      offsetCun: 5,
+    },
   },
   {
     code: 'BL57',
@@ -400,6 +538,7 @@ export const BL_POINTS = [
     nameTraditional: '承山',
     pinyin: 'Chéngshān',
     aliases: ['鱼腹', '肉柱', '肠山'],
+    placement: { type: 'landmark', landmark: 'gastrocnemiusJunction' },
   },
   {
     code: 'BL58',
@@ -408,6 +547,13 @@ export const BL_POINTS = [
     pinyin: 'Fēiyáng',
     aliases: ['厥阳', '飞阳'],
     categories: [{ type: 'connecting', meridianId: 'BL' }],
+    placement: {
+      type: 'segment',
+      line: 'calfLateral',
+      origin: 'BL60',
+      direction: 'above',
+      offsetCun: 7,
+    },
   },
   {
     code: 'BL59',
@@ -417,6 +563,13 @@ export const BL_POINTS = [
     aliases: ['附阳', '付阳'],
     categories: [{ type: 'cleft', meridianId: 'yangqiao' }],
     intersectingMeridianIds: ['BL', 'yangqiao'],
+    placement: {
+      type: 'segment',
+      line: 'calfLateral',
+      origin: 'BL60',
+      direction: 'above',
+      offsetCun: 3,
+    },
   },
   {
     code: 'BL60',
@@ -426,6 +579,12 @@ export const BL_POINTS = [
     aliases: ['下昆仑'],
     categories: [{ type: 'river', meridianId: 'BL' }],
     fiveElement: 'fire',
+    placement: {
+      type: 'between',
+      from: 'lateralMalleolus',
+      to: 'calcanealTendon',
+      fraction: 1 / 2,
+    },
   },
   {
     code: 'BL61',
@@ -434,6 +593,12 @@ export const BL_POINTS = [
     pinyin: 'Púcān',
     aliases: ['安邪'],
     intersectingMeridianIds: ['BL', 'yangqiao'],
+    placement: {
+      type: 'intersection',
+      verticalWith: 'BL60',
+      levelWith: 'calcaneusLateralSide',
+      aspect: 'lateral',
+    },
   },
   {
     code: 'BL62',
@@ -443,6 +608,12 @@ export const BL_POINTS = [
     aliases: ['阳跷'],
     categories: [{ type: 'confluent', meridianId: 'yangqiao' }],
     intersectingMeridianIds: ['BL', 'yangqiao'],
+    placement: {
+      type: 'adjacent',
+      landmark: 'lateralMalleolus',
+      aspect: 'lateral',
+      offsetMm: { inferior: 22 },
+    },
   },
   {
     code: 'BL63',
@@ -452,6 +623,12 @@ export const BL_POINTS = [
     aliases: ['关梁', '梁关'],
     categories: [{ type: 'cleft', meridianId: 'BL' }],
     intersectingMeridianIds: ['BL', 'yangwei'],
+    placement: {
+      type: 'adjacent',
+      landmark: 'metatarsal5Tuberosity',
+      aspect: 'lateral',
+      offsetMm: { posterior: 15, superior: 2 },
+    },
   },
   {
     code: 'BL64',
@@ -459,6 +636,12 @@ export const BL_POINTS = [
     nameTraditional: '京骨',
     pinyin: 'Jīnggǔ',
     categories: [{ type: 'source', meridianId: 'BL' }],
+    placement: {
+      type: 'adjacent',
+      landmark: 'metatarsal5Tuberosity',
+      aspect: 'lateral',
+      offsetMm: { anterior: 12, inferior: 6 },
+    },
   },
   {
     code: 'BL65',
@@ -467,6 +650,12 @@ export const BL_POINTS = [
     pinyin: 'Shùgǔ',
     categories: [{ type: 'stream', meridianId: 'BL' }],
     fiveElement: 'wood',
+    placement: {
+      type: 'adjacent',
+      landmark: 'mtpJoint5',
+      aspect: 'lateral',
+      offsetMm: { posterior: 12, inferior: 2 },
+    },
   },
   {
     code: 'BL66',
@@ -476,6 +665,12 @@ export const BL_POINTS = [
     aliases: ['通谷'],
     categories: [{ type: 'spring', meridianId: 'BL' }],
     fiveElement: 'water',
+    placement: {
+      type: 'adjacent',
+      landmark: 'mtpJoint5',
+      aspect: 'lateral',
+      offsetMm: { anterior: 14 },
+    },
   },
   {
     code: 'BL67',
@@ -484,5 +679,6 @@ export const BL_POINTS = [
     pinyin: 'Zhìyīn',
     categories: [{ type: 'well', meridianId: 'BL' }],
     fiveElement: 'metal',
+    placement: { type: 'nail', digit: 'littleToe', side: 'lateral', offsetCun: 0.1 },
   },
 ];

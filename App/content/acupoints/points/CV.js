@@ -6,6 +6,13 @@ export const CV_POINTS = [
     pinyin: 'Huìyīn',
     aliases: ['屏翳'],
     intersectingMeridianIds: ['GV', 'CV', 'chong'],
+    placement: {
+      type: 'between',
+      from: 'anus',
+      to: 'scrotumPosteriorBorder',
+      fraction: 1 / 2,
+      aspect: 'inferior',
+    },
   },
   {
     code: 'CV2',
@@ -13,6 +20,7 @@ export const CV_POINTS = [
     nameTraditional: '曲骨',
     pinyin: 'Qūgǔ',
     intersectingMeridianIds: ['LR', 'CV'],
+    placement: { type: 'landmark', landmark: 'pubicSymphysisSuperiorBorder' },
   },
   {
     code: 'CV3',
@@ -22,6 +30,7 @@ export const CV_POINTS = [
     aliases: ['气原', '玉泉'],
     categories: [{ type: 'frontMu', meridianId: 'BL' }],
     intersectingMeridianIds: ['SP', 'KI', 'LR', 'CV'],
+    placement: { type: 'abdomen', origin: 'umbilicus', direction: 'below', offsetCun: 4 },
   },
   {
     code: 'CV4',
@@ -31,6 +40,7 @@ export const CV_POINTS = [
     aliases: ['次门', '丹田', '大中极'],
     categories: [{ type: 'frontMu', meridianId: 'SI' }],
     intersectingMeridianIds: ['SP', 'KI', 'LR', 'CV'],
+    placement: { type: 'abdomen', origin: 'umbilicus', direction: 'below', offsetCun: 3 },
   },
   {
     code: 'CV5',
@@ -39,6 +49,7 @@ export const CV_POINTS = [
     pinyin: 'Shímén',
     aliases: ['利机', '精露', '丹田', '命门'],
     categories: [{ type: 'frontMu', meridianId: 'TE' }],
+    placement: { type: 'abdomen', origin: 'umbilicus', direction: 'below', offsetCun: 2 },
   },
   {
     code: 'CV6',
@@ -46,6 +57,7 @@ export const CV_POINTS = [
     nameTraditional: '氣海',
     pinyin: 'Qìhǎi',
     aliases: ['脖胦', '下肓'],
+    placement: { type: 'abdomen', origin: 'umbilicus', direction: 'below', offsetCun: 1.5 },
   },
   {
     code: 'CV7',
@@ -54,6 +66,7 @@ export const CV_POINTS = [
     pinyin: 'Yīnjiāo',
     aliases: ['少关', '横户'],
     intersectingMeridianIds: ['CV', 'chong'],
+    placement: { type: 'abdomen', origin: 'umbilicus', direction: 'below', offsetCun: 1 },
   },
   {
     code: 'CV8',
@@ -61,6 +74,7 @@ export const CV_POINTS = [
     nameTraditional: '神闕',
     pinyin: 'Shénquè',
     aliases: ['脐中', '气舍'],
+    placement: { type: 'landmark', landmark: 'umbilicus' },
   },
   {
     code: 'CV9',
@@ -68,6 +82,7 @@ export const CV_POINTS = [
     nameTraditional: '水分',
     pinyin: 'Shuǐfēn',
     aliases: ['分水'],
+    placement: { type: 'abdomen', origin: 'umbilicus', direction: 'above', offsetCun: 1 },
   },
   {
     code: 'CV10',
@@ -76,12 +91,14 @@ export const CV_POINTS = [
     pinyin: 'Xiàwǎn',
     aliases: ['下管'],
     intersectingMeridianIds: ['SP', 'CV'],
+    placement: { type: 'abdomen', origin: 'umbilicus', direction: 'above', offsetCun: 2 },
   },
   {
     code: 'CV11',
     nameZh: '建里',
     nameTraditional: '建里',
     pinyin: 'Jiànlǐ',
+    placement: { type: 'abdomen', origin: 'umbilicus', direction: 'above', offsetCun: 3 },
   },
   {
     code: 'CV12',
@@ -94,6 +111,7 @@ export const CV_POINTS = [
       { type: 'influential', meridianId: 'CV', influences: 'fu' },
     ],
     intersectingMeridianIds: ['ST', 'SI', 'TE', 'CV'],
+    placement: { type: 'abdomen', origin: 'umbilicus', direction: 'above', offsetCun: 4 },
   },
   {
     code: 'CV13',
@@ -102,6 +120,7 @@ export const CV_POINTS = [
     pinyin: 'Shàngwǎn',
     aliases: ['上管', '胃脘'],
     intersectingMeridianIds: ['ST', 'SI', 'CV'],
+    placement: { type: 'abdomen', origin: 'umbilicus', direction: 'above', offsetCun: 5 },
   },
   {
     code: 'CV14',
@@ -109,6 +128,7 @@ export const CV_POINTS = [
     nameTraditional: '巨闕',
     pinyin: 'Jùquè',
     categories: [{ type: 'frontMu', meridianId: 'HT' }],
+    placement: { type: 'abdomen', origin: 'umbilicus', direction: 'above', offsetCun: 6 },
   },
   {
     code: 'CV15',
@@ -117,12 +137,19 @@ export const CV_POINTS = [
     pinyin: 'Jiūwěi',
     aliases: ['尾翳'],
     categories: [{ type: 'connecting', meridianId: 'CV' }],
+    placement: {
+      type: 'abdomen',
+      origin: 'xiphisternalJunction',
+      direction: 'below',
+      offsetCun: 1,
+    },
   },
   {
     code: 'CV16',
     nameZh: '中庭',
     nameTraditional: '中庭',
     pinyin: 'Zhōngtíng',
+    placement: { type: 'landmark', landmark: 'xiphisternalJunction' },
   },
   {
     code: 'CV17',
@@ -134,6 +161,7 @@ export const CV_POINTS = [
       { type: 'frontMu', meridianId: 'PC' },
       { type: 'influential', meridianId: 'CV', influences: 'qi' },
     ],
+    placement: { type: 'chest', intercostalSpace: 4 },
   },
   {
     code: 'CV18',
@@ -141,24 +169,35 @@ export const CV_POINTS = [
     nameTraditional: '玉堂',
     pinyin: 'Yùtáng',
     aliases: ['玉英'],
+    placement: { type: 'chest', intercostalSpace: 3 },
   },
   {
     code: 'CV19',
     nameZh: '紫宫',
     nameTraditional: '紫宮',
     pinyin: 'Zǐgōng',
+    placement: { type: 'chest', intercostalSpace: 2 },
   },
   {
     code: 'CV20',
     nameZh: '华盖',
     nameTraditional: '華蓋',
     pinyin: 'Huágài',
+    placement: { type: 'chest', intercostalSpace: 1 },
   },
   {
     code: 'CV21',
     nameZh: '璇玑',
     nameTraditional: '璇璣',
     pinyin: 'Xuánjī',
+    placement: {
+      type: 'offset',
+      origin: 'suprasternalFossa',
+      direction: 'inferior',
+      offsetCun: 1,
+      scale: 'sternum',
+      aspect: 'anterior',
+    },
   },
   {
     code: 'CV22',
@@ -167,6 +206,7 @@ export const CV_POINTS = [
     pinyin: 'Tiāntū',
     aliases: ['玉户', '天瞿'],
     intersectingMeridianIds: ['CV', 'yinwei'],
+    placement: { type: 'landmark', landmark: 'suprasternalFossa' },
   },
   {
     code: 'CV23',
@@ -175,6 +215,12 @@ export const CV_POINTS = [
     pinyin: 'Liánquán',
     aliases: ['本池', '舌本'],
     intersectingMeridianIds: ['CV', 'yinwei'],
+    placement: {
+      type: 'adjacent',
+      landmark: 'hyoidBone',
+      aspect: 'inferior',
+      offsetMm: { anterior: 7 },
+    },
   },
   {
     code: 'CV24',
@@ -183,5 +229,6 @@ export const CV_POINTS = [
     pinyin: 'Chéngjiāng',
     aliases: ['天池', '悬浆'],
     intersectingMeridianIds: ['ST', 'CV'],
+    placement: { type: 'landmark', landmark: 'mentolabialSulcus' },
   },
 ];

@@ -6,6 +6,14 @@ export const GB_POINTS = [
     pinyin: 'Tóngzǐliáo',
     aliases: ['太阳', '前关'],
     intersectingMeridianIds: ['SI', 'TE', 'GB'],
+    placement: {
+      type: 'offset',
+      origin: 'outerCanthus',
+      direction: 'lateral',
+      offsetCun: 0.5,
+      scale: 'stature',
+      aspect: 'anterior',
+    },
   },
   {
     code: 'GB2',
@@ -13,6 +21,12 @@ export const GB_POINTS = [
     nameTraditional: '聽會',
     pinyin: 'Tīnghuì',
     aliases: ['听河', '后关'],
+    placement: {
+      type: 'adjacent',
+      landmark: 'intertragicNotch',
+      aspect: 'lateral',
+      offsetMm: { anterior: 6 },
+    },
   },
   {
     code: 'GB3',
@@ -21,6 +35,12 @@ export const GB_POINTS = [
     pinyin: 'Shàngguān',
     aliases: ['客主人'],
     intersectingMeridianIds: ['ST', 'TE', 'GB'],
+    placement: {
+      type: 'adjacent',
+      landmark: 'zygomaticArchMidpoint',
+      aspect: 'lateral',
+      offsetMm: { superior: 9 },
+    },
   },
   {
     code: 'GB4',
@@ -28,12 +48,26 @@ export const GB_POINTS = [
     nameTraditional: '頷厭',
     pinyin: 'Hànyàn',
     intersectingMeridianIds: ['ST', 'TE', 'GB'],
+    placement: {
+      type: 'between',
+      from: 'ST8',
+      to: 'GB7',
+      fraction: 1 / 4,
+      via: 'templeHairlineCurve',
+    },
   },
   {
     code: 'GB5',
     nameZh: '悬颅',
     nameTraditional: '懸顱',
     pinyin: 'Xuánlú',
+    placement: {
+      type: 'between',
+      from: 'ST8',
+      to: 'GB7',
+      fraction: 1 / 2,
+      via: 'templeHairlineCurve',
+    },
   },
   {
     code: 'GB6',
@@ -41,6 +75,13 @@ export const GB_POINTS = [
     nameTraditional: '懸釐',
     pinyin: 'Xuánlí',
     intersectingMeridianIds: ['ST', 'TE', 'GB'],
+    placement: {
+      type: 'between',
+      from: 'ST8',
+      to: 'GB7',
+      fraction: 3 / 4,
+      via: 'templeHairlineCurve',
+    },
   },
   {
     code: 'GB7',
@@ -49,6 +90,12 @@ export const GB_POINTS = [
     pinyin: 'Qūbìn',
     aliases: ['曲发'],
     intersectingMeridianIds: ['BL', 'GB'],
+    placement: {
+      type: 'intersection',
+      verticalWith: 'templeHairlinePosteriorBorder',
+      levelWith: 'auricularApex',
+      aspect: 'lateral',
+    },
   },
   {
     code: 'GB8',
@@ -56,6 +103,14 @@ export const GB_POINTS = [
     nameTraditional: '率谷',
     pinyin: 'Shuàigǔ',
     intersectingMeridianIds: ['BL', 'GB'],
+    placement: {
+      type: 'offset',
+      origin: 'temporalHairline',
+      direction: 'superior',
+      offsetCun: 1.5,
+      scale: 'scalp',
+      aspect: 'lateral',
+    },
   },
   {
     code: 'GB9',
@@ -63,6 +118,14 @@ export const GB_POINTS = [
     nameTraditional: '天衝',
     pinyin: 'Tiānchōng',
     intersectingMeridianIds: ['BL', 'GB'],
+    placement: {
+      type: 'offset',
+      origin: 'postauricularHairline',
+      direction: 'superior',
+      offsetCun: 2,
+      scale: 'scalp',
+      aspect: 'lateral',
+    },
   },
   {
     code: 'GB10',
@@ -70,6 +133,14 @@ export const GB_POINTS = [
     nameTraditional: '浮白',
     pinyin: 'Fúbái',
     intersectingMeridianIds: ['BL', 'GB'],
+    placement: {
+      type: 'between',
+      from: 'GB9',
+      to: 'GB12',
+      fraction: 1 / 3,
+      via: 'postauricularCurve',
+      aspect: 'lateral',
+    },
   },
   {
     code: 'GB11',
@@ -78,6 +149,14 @@ export const GB_POINTS = [
     pinyin: 'Tóuqiàoyīn',
     aliases: ['窍阴', '枕骨'],
     intersectingMeridianIds: ['BL', 'GB'],
+    placement: {
+      type: 'between',
+      from: 'GB9',
+      to: 'GB12',
+      fraction: 2 / 3,
+      via: 'postauricularCurve',
+      aspect: 'lateral',
+    },
   },
   {
     code: 'GB12',
@@ -85,6 +164,12 @@ export const GB_POINTS = [
     nameTraditional: '完骨',
     pinyin: 'Wángǔ',
     intersectingMeridianIds: ['BL', 'GB'],
+    placement: {
+      type: 'adjacent',
+      landmark: 'mastoidProcess',
+      aspect: 'lateral',
+      offsetMm: { posterior: 9, inferior: 7 },
+    },
   },
   {
     code: 'GB13',
@@ -92,6 +177,13 @@ export const GB_POINTS = [
     nameTraditional: '本神',
     pinyin: 'Běnshén',
     intersectingMeridianIds: ['GB', 'yangwei'],
+    placement: {
+      type: 'scalp',
+      origin: 'anteriorHairline',
+      direction: 'above',
+      offsetCun: 0.5,
+      lateralCun: 3,
+    },
   },
   {
     code: 'GB14',
@@ -99,6 +191,14 @@ export const GB_POINTS = [
     nameTraditional: '陽白',
     pinyin: 'Yángbái',
     intersectingMeridianIds: ['GB', 'yangwei'],
+    placement: {
+      type: 'offset',
+      origin: 'eyebrow',
+      direction: 'superior',
+      offsetCun: 1,
+      scale: 'forehead',
+      aspect: 'anterior',
+    },
   },
   {
     code: 'GB15',
@@ -107,6 +207,13 @@ export const GB_POINTS = [
     pinyin: 'Tóulínqì',
     aliases: ['临泣'],
     intersectingMeridianIds: ['BL', 'GB', 'yangwei'],
+    placement: {
+      type: 'scalp',
+      origin: 'anteriorHairline',
+      direction: 'above',
+      offsetCun: 0.5,
+      verticalWith: 'pupilLine',
+    },
   },
   {
     code: 'GB16',
@@ -115,6 +222,13 @@ export const GB_POINTS = [
     pinyin: 'Mùchuāng',
     aliases: ['至荣'],
     intersectingMeridianIds: ['GB', 'yangwei'],
+    placement: {
+      type: 'scalp',
+      origin: 'anteriorHairline',
+      direction: 'above',
+      offsetCun: 1.5,
+      verticalWith: 'pupilLine',
+    },
   },
   {
     code: 'GB17',
@@ -122,6 +236,13 @@ export const GB_POINTS = [
     nameTraditional: '正營',
     pinyin: 'Zhèngyíng',
     intersectingMeridianIds: ['GB', 'yangwei'],
+    placement: {
+      type: 'scalp',
+      origin: 'anteriorHairline',
+      direction: 'above',
+      offsetCun: 2.5,
+      verticalWith: 'pupilLine',
+    },
   },
   {
     code: 'GB18',
@@ -129,6 +250,13 @@ export const GB_POINTS = [
     nameTraditional: '承靈',
     pinyin: 'Chénglíng',
     intersectingMeridianIds: ['GB', 'yangwei'],
+    placement: {
+      type: 'scalp',
+      origin: 'anteriorHairline',
+      direction: 'above',
+      offsetCun: 4,
+      verticalWith: 'pupilLine',
+    },
   },
   {
     code: 'GB19',
@@ -137,6 +265,12 @@ export const GB_POINTS = [
     pinyin: 'Nǎokōng',
     aliases: ['颞颥'],
     intersectingMeridianIds: ['GB', 'yangwei'],
+    placement: {
+      type: 'intersection',
+      verticalWith: 'GB20',
+      levelWith: 'GV17',
+      aspect: 'posterior',
+    },
   },
   {
     code: 'GB20',
@@ -144,6 +278,12 @@ export const GB_POINTS = [
     nameTraditional: '風池',
     pinyin: 'Fēngchí',
     intersectingMeridianIds: ['GB', 'yangwei', 'yangqiao'],
+    placement: {
+      type: 'intersection',
+      verticalWith: 'suboccipitalDepression',
+      levelWith: 'GV16',
+      aspect: 'posterior',
+    },
   },
   {
     code: 'GB21',
@@ -152,6 +292,13 @@ export const GB_POINTS = [
     pinyin: 'Jiānjǐng',
     aliases: ['膊井'],
     intersectingMeridianIds: ['TE', 'GB', 'yangwei'],
+    placement: {
+      type: 'between',
+      from: 'spinousProcessC7',
+      to: 'acromionLateralEnd',
+      fraction: 1 / 2,
+      aspect: 'superior',
+    },
   },
   {
     code: 'GB22',
@@ -160,6 +307,7 @@ export const GB_POINTS = [
     traditionalVariants: ['淵液'],
     pinyin: 'Yuānyè',
     aliases: ['渊液', '泉液'],
+    placement: { type: 'midaxillary', intercostalSpace: 4 },
   },
   {
     code: 'GB23',
@@ -167,6 +315,7 @@ export const GB_POINTS = [
     nameTraditional: '輒筋',
     pinyin: 'Zhéjīn',
     aliases: ['神光'],
+    placement: { type: 'midaxillary', intercostalSpace: 4, anteriorCun: 1 },
   },
   {
     code: 'GB24',
@@ -176,6 +325,7 @@ export const GB_POINTS = [
     aliases: ['神光'],
     categories: [{ type: 'frontMu', meridianId: 'GB' }],
     intersectingMeridianIds: ['SP', 'GB'],
+    placement: { type: 'chest', intercostalSpace: 7, lateralCun: 4 },
   },
   {
     code: 'GB25',
@@ -184,6 +334,12 @@ export const GB_POINTS = [
     pinyin: 'Jīngmén',
     aliases: ['气府', '气俞'],
     categories: [{ type: 'frontMu', meridianId: 'KI' }],
+    placement: {
+      type: 'adjacent',
+      landmark: 'rib12FreeEnd',
+      aspect: 'lateral',
+      offsetMm: { inferior: 8 },
+    },
   },
   {
     code: 'GB26',
@@ -191,6 +347,12 @@ export const GB_POINTS = [
     nameTraditional: '帶脈',
     pinyin: 'Dàimài',
     intersectingMeridianIds: ['GB', 'dai'],
+    placement: {
+      type: 'intersection',
+      verticalWith: 'rib11FreeEnd',
+      levelWith: 'umbilicus',
+      aspect: 'lateral',
+    },
   },
   {
     code: 'GB27',
@@ -198,6 +360,13 @@ export const GB_POINTS = [
     nameTraditional: '五樞',
     pinyin: 'Wǔshū',
     intersectingMeridianIds: ['GB', 'dai'],
+    placement: {
+      type: 'abdomen',
+      origin: 'umbilicus',
+      direction: 'below',
+      offsetCun: 3,
+      verticalWith: 'iliacSpineMedialBorder',
+    },
   },
   {
     code: 'GB28',
@@ -206,6 +375,14 @@ export const GB_POINTS = [
     pinyin: 'Wéidào',
     aliases: ['外枢'],
     intersectingMeridianIds: ['GB', 'dai'],
+    placement: {
+      type: 'offset',
+      origin: 'anteriorSuperiorIliacSpine',
+      direction: 'inferomedial',
+      offsetCun: 0.5,
+      scale: 'lowerAbdomen',
+      aspect: 'anterior',
+    },
   },
   {
     code: 'GB29',
@@ -213,6 +390,12 @@ export const GB_POINTS = [
     nameTraditional: '居髎',
     pinyin: 'Jūliáo',
     intersectingMeridianIds: ['GB', 'yangqiao'],
+    placement: {
+      type: 'between',
+      from: 'anteriorSuperiorIliacSpine',
+      to: 'greaterTrochanter',
+      fraction: 1 / 2,
+    },
   },
   {
     code: 'GB30',
@@ -220,18 +403,33 @@ export const GB_POINTS = [
     nameTraditional: '環跳',
     pinyin: 'Huántiào',
     intersectingMeridianIds: ['BL', 'GB'],
+    placement: { type: 'between', from: 'greaterTrochanter', to: 'sacralHiatus', fraction: 1 / 3 },
   },
   {
     code: 'GB31',
     nameZh: '风市',
     nameTraditional: '風市',
     pinyin: 'Fēngshì',
+    placement: {
+      type: 'segment',
+      line: 'thighLateral',
+      origin: 'poplitealCrease',
+      direction: 'above',
+      offsetCun: 9,
+    },
   },
   {
     code: 'GB32',
     nameZh: '中渎',
     nameTraditional: '中瀆',
     pinyin: 'Zhōngdú',
+    placement: {
+      type: 'segment',
+      line: 'thighLateral',
+      origin: 'poplitealCrease',
+      direction: 'above',
+      offsetCun: 7,
+    },
   },
   {
     code: 'GB33',
@@ -239,6 +437,12 @@ export const GB_POINTS = [
     nameTraditional: '膝陽關',
     pinyin: 'Xīyángguān',
     aliases: ['阳关', '足阳关', '关陵'],
+    placement: {
+      type: 'adjacent',
+      landmark: 'lateralFemoralEpicondyle',
+      aspect: 'lateral',
+      offsetMm: { superior: 16, posterior: 13 },
+    },
   },
   {
     code: 'GB34',
@@ -251,6 +455,12 @@ export const GB_POINTS = [
       { type: 'lowerSea', meridianId: 'GB' },
     ],
     fiveElement: 'earth',
+    placement: {
+      type: 'adjacent',
+      landmark: 'fibularHead',
+      aspect: 'lateral',
+      offsetMm: { anterior: 15, inferior: 17 },
+    },
   },
   {
     code: 'GB35',
@@ -260,6 +470,13 @@ export const GB_POINTS = [
     aliases: ['别阳', '足髎'],
     categories: [{ type: 'cleft', meridianId: 'yangwei' }],
     intersectingMeridianIds: ['GB', 'yangwei'],
+    placement: {
+      type: 'segment',
+      line: 'fibulaPosteriorBorder',
+      origin: 'lateralMalleolus',
+      direction: 'above',
+      offsetCun: 7,
+    },
   },
   {
     code: 'GB36',
@@ -267,6 +484,13 @@ export const GB_POINTS = [
     nameTraditional: '外丘',
     pinyin: 'Wàiqiū',
     categories: [{ type: 'cleft', meridianId: 'GB' }],
+    placement: {
+      type: 'segment',
+      line: 'fibulaAnteriorBorder',
+      origin: 'lateralMalleolus',
+      direction: 'above',
+      offsetCun: 7,
+    },
   },
   {
     code: 'GB37',
@@ -274,6 +498,13 @@ export const GB_POINTS = [
     nameTraditional: '光明',
     pinyin: 'Guāngmíng',
     categories: [{ type: 'connecting', meridianId: 'GB' }],
+    placement: {
+      type: 'segment',
+      line: 'fibulaAnteriorBorder',
+      origin: 'lateralMalleolus',
+      direction: 'above',
+      offsetCun: 5,
+    },
   },
   {
     code: 'GB38',
@@ -283,6 +514,13 @@ export const GB_POINTS = [
     aliases: ['分肉'],
     categories: [{ type: 'river', meridianId: 'GB' }],
     fiveElement: 'fire',
+    placement: {
+      type: 'segment',
+      line: 'fibulaAnteriorBorder',
+      origin: 'lateralMalleolus',
+      direction: 'above',
+      offsetCun: 4,
+    },
   },
   {
     code: 'GB39',
@@ -292,6 +530,13 @@ export const GB_POINTS = [
     pinyin: 'Xuánzhōng',
     aliases: ['绝骨'],
     categories: [{ type: 'influential', meridianId: 'GB', influences: 'marrow' }],
+    placement: {
+      type: 'segment',
+      line: 'fibulaAnteriorBorder',
+      origin: 'lateralMalleolus',
+      direction: 'above',
+      offsetCun: 3,
+    },
   },
   {
     code: 'GB40',
@@ -299,6 +544,12 @@ export const GB_POINTS = [
     nameTraditional: '丘墟',
     pinyin: 'Qiūxū',
     categories: [{ type: 'source', meridianId: 'GB' }],
+    placement: {
+      type: 'adjacent',
+      landmark: 'lateralMalleolus',
+      aspect: 'lateral',
+      offsetMm: { anterior: 20, inferior: 14 },
+    },
   },
   {
     code: 'GB41',
@@ -311,12 +562,24 @@ export const GB_POINTS = [
       { type: 'confluent', meridianId: 'dai' },
     ],
     fiveElement: 'wood',
+    placement: {
+      type: 'adjacent',
+      landmark: 'metatarsal4And5BaseJunction',
+      aspect: 'superior',
+      offsetMm: { anterior: 13, lateral: 4 },
+    },
   },
   {
     code: 'GB42',
     nameZh: '地五会',
     nameTraditional: '地五會',
     pinyin: 'Dìwǔhuì',
+    placement: {
+      type: 'adjacent',
+      landmark: 'mtpJoint4',
+      aspect: 'superior',
+      offsetMm: { posterior: 11, lateral: 6 },
+    },
   },
   {
     code: 'GB43',
@@ -326,6 +589,12 @@ export const GB_POINTS = [
     pinyin: 'Xiáxī',
     categories: [{ type: 'spring', meridianId: 'GB' }],
     fiveElement: 'water',
+    placement: {
+      type: 'adjacent',
+      landmark: 'webMarginOfToes4And5',
+      aspect: 'superior',
+      offsetMm: { posterior: 4 },
+    },
   },
   {
     code: 'GB44',
@@ -335,5 +604,6 @@ export const GB_POINTS = [
     aliases: ['窍阴'],
     categories: [{ type: 'well', meridianId: 'GB' }],
     fiveElement: 'metal',
+    placement: { type: 'nail', digit: 'fourthToe', side: 'lateral', offsetCun: 0.1 },
   },
 ];

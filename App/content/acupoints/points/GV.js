@@ -7,6 +7,7 @@ export const GV_POINTS = [
     aliases: ['气之阴郄', '橛骨'],
     categories: [{ type: 'connecting', meridianId: 'GV' }],
     intersectingMeridianIds: ['KI', 'GB', 'GV'],
+    placement: { type: 'between', from: 'coccyxTip', to: 'anus', fraction: 1 / 2 },
   },
   {
     code: 'GV2',
@@ -15,6 +16,7 @@ export const GV_POINTS = [
     traditionalVariants: ['腰兪'],
     pinyin: 'Yāoshū',
     aliases: ['背解', '髓空', '髓孔', '腰户', '腰柱'],
+    placement: { type: 'landmark', landmark: 'sacralHiatus' },
   },
   {
     code: 'GV3',
@@ -22,6 +24,7 @@ export const GV_POINTS = [
     nameTraditional: '腰陽關',
     pinyin: 'Yāoyángguān',
     aliases: ['阳关', '背阳关'],
+    placement: { type: 'back', vertebra: 'L4' },
   },
   {
     code: 'GV4',
@@ -29,12 +32,14 @@ export const GV_POINTS = [
     nameTraditional: '命門',
     pinyin: 'Mìngmén',
     aliases: ['属累'],
+    placement: { type: 'back', vertebra: 'L2' },
   },
   {
     code: 'GV5',
     nameZh: '悬枢',
     nameTraditional: '懸樞',
     pinyin: 'Xuánshū',
+    placement: { type: 'back', vertebra: 'L1' },
   },
   {
     code: 'GV6',
@@ -42,24 +47,28 @@ export const GV_POINTS = [
     nameTraditional: '脊中',
     pinyin: 'Jǐzhōng',
     aliases: ['神宗', '脊俞'],
+    placement: { type: 'back', vertebra: 'T11' },
   },
   {
     code: 'GV7',
     nameZh: '中枢',
     nameTraditional: '中樞',
     pinyin: 'Zhōngshū',
+    placement: { type: 'back', vertebra: 'T10' },
   },
   {
     code: 'GV8',
     nameZh: '筋缩',
     nameTraditional: '筋縮',
     pinyin: 'Jīnsuō',
+    placement: { type: 'back', vertebra: 'T9' },
   },
   {
     code: 'GV9',
     nameZh: '至阳',
     nameTraditional: '至陽',
     pinyin: 'Zhìyáng',
+    placement: { type: 'back', vertebra: 'T7' },
   },
   {
     code: 'GV10',
@@ -67,18 +76,21 @@ export const GV_POINTS = [
     nameTraditional: '靈臺',
     traditionalVariants: ['靈台'],
     pinyin: 'Língtái',
+    placement: { type: 'back', vertebra: 'T6' },
   },
   {
     code: 'GV11',
     nameZh: '神道',
     nameTraditional: '神道',
     pinyin: 'Shéndào',
+    placement: { type: 'back', vertebra: 'T5' },
   },
   {
     code: 'GV12',
     nameZh: '身柱',
     nameTraditional: '身柱',
     pinyin: 'Shēnzhù',
+    placement: { type: 'back', vertebra: 'T3' },
   },
   {
     code: 'GV13',
@@ -86,6 +98,7 @@ export const GV_POINTS = [
     nameTraditional: '陶道',
     pinyin: 'Táodào',
     intersectingMeridianIds: ['BL', 'GV'],
+    placement: { type: 'back', vertebra: 'T1' },
   },
   {
     code: 'GV14',
@@ -94,6 +107,7 @@ export const GV_POINTS = [
     pinyin: 'Dàzhuī',
     aliases: ['百劳'],
     intersectingMeridianIds: ['LI', 'ST', 'SI', 'BL', 'TE', 'GB', 'GV'],
+    placement: { type: 'back', vertebra: 'C7' },
   },
   {
     code: 'GV15',
@@ -103,6 +117,7 @@ export const GV_POINTS = [
     pinyin: 'Yǎmén',
     aliases: ['喑门', '舌横', '舌厌'],
     intersectingMeridianIds: ['GV', 'yangwei'],
+    placement: { type: 'scalp', origin: 'posteriorHairline', direction: 'above', offsetCun: 0.5 },
   },
   {
     code: 'GV16',
@@ -111,6 +126,7 @@ export const GV_POINTS = [
     pinyin: 'Fēngfǔ',
     aliases: ['舌本'],
     intersectingMeridianIds: ['GV', 'yangwei'],
+    placement: { type: 'scalp', origin: 'GV15', direction: 'above', offsetCun: 0.5 },
   },
   {
     code: 'GV17',
@@ -119,6 +135,7 @@ export const GV_POINTS = [
     pinyin: 'Nǎohù',
     aliases: ['匝风', '会额', '合颅'],
     intersectingMeridianIds: ['BL', 'GV'],
+    placement: { type: 'scalp', origin: 'GV18', direction: 'below', offsetCun: 1.5 },
   },
   {
     code: 'GV18',
@@ -126,6 +143,7 @@ export const GV_POINTS = [
     nameTraditional: '強間',
     pinyin: 'Qiángjiān',
     aliases: ['大羽'],
+    placement: { type: 'scalp', origin: 'posteriorHairline', direction: 'above', offsetCun: 4 },
   },
   {
     code: 'GV19',
@@ -133,6 +151,7 @@ export const GV_POINTS = [
     nameTraditional: '後頂',
     pinyin: 'Hòudǐng',
     aliases: ['交冲'],
+    placement: { type: 'scalp', origin: 'posteriorHairline', direction: 'above', offsetCun: 5.5 },
   },
   {
     code: 'GV20',
@@ -141,12 +160,14 @@ export const GV_POINTS = [
     pinyin: 'Bǎihuì',
     aliases: ['三阳五会', '巅上', '天满'],
     intersectingMeridianIds: ['BL', 'GV'],
+    placement: { type: 'scalp', origin: 'anteriorHairline', direction: 'above', offsetCun: 5 },
   },
   {
     code: 'GV21',
     nameZh: '前顶',
     nameTraditional: '前頂',
     pinyin: 'Qiándǐng',
+    placement: { type: 'scalp', origin: 'anteriorHairline', direction: 'above', offsetCun: 3.5 },
   },
   {
     code: 'GV22',
@@ -154,6 +175,7 @@ export const GV_POINTS = [
     nameTraditional: '囟會',
     traditionalVariants: ['顖會'],
     pinyin: 'Xìnhuì',
+    placement: { type: 'scalp', origin: 'anteriorHairline', direction: 'above', offsetCun: 2 },
   },
   {
     code: 'GV23',
@@ -161,6 +183,7 @@ export const GV_POINTS = [
     nameTraditional: '上星',
     pinyin: 'Shàngxīng',
     aliases: ['神堂'],
+    placement: { type: 'scalp', origin: 'anteriorHairline', direction: 'above', offsetCun: 1 },
   },
   {
     code: 'GV24',
@@ -168,6 +191,7 @@ export const GV_POINTS = [
     nameTraditional: '神庭',
     pinyin: 'Shéntíng',
     intersectingMeridianIds: ['ST', 'BL', 'GV'],
+    placement: { type: 'scalp', origin: 'anteriorHairline', direction: 'above', offsetCun: 0.5 },
   },
   {
     code: 'GV24+',
@@ -175,6 +199,7 @@ export const GV_POINTS = [
     nameZh: '印堂',
     nameTraditional: '印堂',
     pinyin: 'Yìntáng',
+    placement: { type: 'landmark', landmark: 'glabella' },
   },
   {
     code: 'GV25',
@@ -182,6 +207,7 @@ export const GV_POINTS = [
     nameTraditional: '素髎',
     pinyin: 'Sùliáo',
     aliases: ['面王'],
+    placement: { type: 'landmark', landmark: 'noseTip' },
   },
   {
     code: 'GV26',
@@ -190,12 +216,14 @@ export const GV_POINTS = [
     pinyin: 'Shuǐgōu',
     aliases: ['人中'],
     intersectingMeridianIds: ['LI', 'ST', 'GV'],
+    placement: { type: 'landmark', landmark: 'philtrumMidpoint' },
   },
   {
     code: 'GV27',
     nameZh: '兑端',
     nameTraditional: '兌端',
     pinyin: 'Duìduān',
+    placement: { type: 'landmark', landmark: 'upperLipTubercle' },
   },
   {
     code: 'GV28',
@@ -203,5 +231,6 @@ export const GV_POINTS = [
     nameTraditional: '齦交',
     pinyin: 'Yínjiāo',
     intersectingMeridianIds: ['ST', 'GV', 'CV'],
+    placement: { type: 'landmark', landmark: 'upperLipFrenulum' },
   },
 ];

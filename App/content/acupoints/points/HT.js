@@ -4,6 +4,7 @@ export const HT_POINTS = [
     nameZh: '极泉',
     nameTraditional: '極泉',
     pinyin: 'Jíquán',
+    placement: { type: 'landmark', landmark: 'axillaryFossaCentre' },
   },
   {
     code: 'HT2',
@@ -11,6 +12,13 @@ export const HT_POINTS = [
     nameTraditional: '青靈',
     traditionalVariants: ['靑靈'],
     pinyin: 'Qīnglíng',
+    placement: {
+      type: 'segment',
+      line: 'upperArmMedial',
+      origin: 'cubitalCrease',
+      direction: 'above',
+      offsetCun: 3,
+    },
   },
   {
     code: 'HT3',
@@ -20,6 +28,12 @@ export const HT_POINTS = [
     aliases: ['曲节'],
     categories: [{ type: 'sea', meridianId: 'HT' }],
     fiveElement: 'water',
+    placement: {
+      type: 'between',
+      from: 'cubitalCreaseMedialEnd',
+      to: 'medialHumeralEpicondyle',
+      fraction: 1 / 3,
+    },
   },
   {
     code: 'HT4',
@@ -28,6 +42,13 @@ export const HT_POINTS = [
     pinyin: 'Língdào',
     categories: [{ type: 'river', meridianId: 'HT' }],
     fiveElement: 'metal',
+    placement: {
+      type: 'segment',
+      line: 'forearmPalmarUlnar',
+      origin: 'palmarWristCrease',
+      direction: 'above',
+      offsetCun: 1.5,
+    },
   },
   {
     code: 'HT5',
@@ -35,6 +56,13 @@ export const HT_POINTS = [
     nameTraditional: '通里',
     pinyin: 'Tōnglǐ',
     categories: [{ type: 'connecting', meridianId: 'HT' }],
+    placement: {
+      type: 'segment',
+      line: 'forearmPalmarUlnar',
+      origin: 'palmarWristCrease',
+      direction: 'above',
+      offsetCun: 1,
+    },
   },
   {
     code: 'HT6',
@@ -42,6 +70,13 @@ export const HT_POINTS = [
     nameTraditional: '陰郄',
     pinyin: 'Yīnxì',
     categories: [{ type: 'cleft', meridianId: 'HT' }],
+    placement: {
+      type: 'segment',
+      line: 'forearmPalmarUlnar',
+      origin: 'palmarWristCrease',
+      direction: 'above',
+      offsetCun: 0.5,
+    },
   },
   {
     code: 'HT7',
@@ -54,6 +89,12 @@ export const HT_POINTS = [
       { type: 'source', meridianId: 'HT' },
     ],
     fiveElement: 'earth',
+    placement: {
+      type: 'adjacent',
+      landmark: 'flexorCarpiUlnarisTendon',
+      aspect: 'anterior',
+      offsetMm: { radial: 4 },
+    },
   },
   {
     code: 'HT8',
@@ -62,6 +103,12 @@ export const HT_POINTS = [
     pinyin: 'Shàofǔ',
     categories: [{ type: 'spring', meridianId: 'HT' }],
     fiveElement: 'fire',
+    placement: {
+      type: 'adjacent',
+      landmark: 'mcpJoint5PalmarSide',
+      aspect: 'anterior',
+      offsetMm: { proximal: 13, radial: 9 },
+    },
   },
   {
     code: 'HT9',
@@ -71,5 +118,6 @@ export const HT_POINTS = [
     aliases: ['经始'],
     categories: [{ type: 'well', meridianId: 'HT' }],
     fiveElement: 'wood',
+    placement: { type: 'nail', digit: 'littleFinger', side: 'radial', offsetCun: 0.1 },
   },
 ];

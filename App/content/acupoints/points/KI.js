@@ -7,6 +7,13 @@ export const KI_POINTS = [
     aliases: ['地冲'],
     categories: [{ type: 'well', meridianId: 'KI' }],
     fiveElement: 'wood',
+    placement: {
+      type: 'between',
+      from: 'webMarginOfToes2And3',
+      to: 'heel',
+      fraction: 1 / 3,
+      aspect: 'inferior',
+    },
   },
   {
     code: 'KI2',
@@ -16,6 +23,12 @@ export const KI_POINTS = [
     aliases: ['龙渊', '然骨'],
     categories: [{ type: 'spring', meridianId: 'KI' }],
     fiveElement: 'fire',
+    placement: {
+      type: 'adjacent',
+      landmark: 'navicularTuberosity',
+      aspect: 'medial',
+      offsetMm: { inferior: 15 },
+    },
   },
   {
     code: 'KI3',
@@ -29,6 +42,7 @@ export const KI_POINTS = [
       { type: 'source', meridianId: 'KI' },
     ],
     fiveElement: 'earth',
+    placement: { type: 'between', from: 'medialMalleolus', to: 'calcanealTendon', fraction: 1 / 2 },
   },
   {
     code: 'KI4',
@@ -37,6 +51,12 @@ export const KI_POINTS = [
     traditionalVariants: ['大鍾'],
     pinyin: 'Dàzhōng',
     categories: [{ type: 'connecting', meridianId: 'KI' }],
+    placement: {
+      type: 'adjacent',
+      landmark: 'KI3',
+      aspect: 'medial',
+      offsetMm: { inferior: 13, posterior: 9 },
+    },
   },
   {
     code: 'KI5',
@@ -44,6 +64,14 @@ export const KI_POINTS = [
     nameTraditional: '水泉',
     pinyin: 'Shuǐquán',
     categories: [{ type: 'cleft', meridianId: 'KI' }],
+    placement: {
+      type: 'offset',
+      origin: 'KI3',
+      direction: 'inferior',
+      offsetCun: 1,
+      scale: 'lowerLegMedial',
+      aspect: 'medial',
+    },
   },
   {
     code: 'KI6',
@@ -53,6 +81,14 @@ export const KI_POINTS = [
     aliases: ['阴跷'],
     categories: [{ type: 'confluent', meridianId: 'yinqiao' }],
     intersectingMeridianIds: ['KI', 'yinqiao'],
+    placement: {
+      type: 'offset',
+      origin: 'medialMalleolus',
+      direction: 'inferior',
+      offsetCun: 1,
+      scale: 'lowerLegMedial',
+      aspect: 'medial',
+    },
   },
   {
     code: 'KI7',
@@ -62,6 +98,13 @@ export const KI_POINTS = [
     aliases: ['伏白', '昌阳', '复留'],
     categories: [{ type: 'river', meridianId: 'KI' }],
     fiveElement: 'metal',
+    placement: {
+      type: 'segment',
+      line: 'calcanealTendonMedialBorder',
+      origin: 'medialMalleolus',
+      direction: 'above',
+      offsetCun: 2,
+    },
   },
   {
     code: 'KI8',
@@ -70,6 +113,13 @@ export const KI_POINTS = [
     pinyin: 'Jiāoxìn',
     categories: [{ type: 'cleft', meridianId: 'yinqiao' }],
     intersectingMeridianIds: ['KI', 'yinqiao'],
+    placement: {
+      type: 'segment',
+      line: 'tibiaMedialBorder',
+      origin: 'medialMalleolus',
+      direction: 'above',
+      offsetCun: 2,
+    },
   },
   {
     code: 'KI9',
@@ -78,6 +128,13 @@ export const KI_POINTS = [
     pinyin: 'Zhùbīn',
     categories: [{ type: 'cleft', meridianId: 'yinwei' }],
     intersectingMeridianIds: ['KI', 'yinwei'],
+    placement: {
+      type: 'segment',
+      line: 'calfMedial',
+      origin: 'medialMalleolus',
+      direction: 'above',
+      offsetCun: 5,
+    },
   },
   {
     code: 'KI10',
@@ -86,6 +143,12 @@ export const KI_POINTS = [
     pinyin: 'Yīngǔ',
     categories: [{ type: 'sea', meridianId: 'KI' }],
     fiveElement: 'water',
+    placement: {
+      type: 'adjacent',
+      landmark: 'semitendinosusTendon',
+      aspect: 'posterior',
+      offsetMm: { lateral: 7 },
+    },
   },
   {
     code: 'KI11',
@@ -94,6 +157,13 @@ export const KI_POINTS = [
     pinyin: 'Hénggǔ',
     aliases: ['下极'],
     intersectingMeridianIds: ['KI', 'chong'],
+    placement: {
+      type: 'abdomen',
+      origin: 'umbilicus',
+      direction: 'below',
+      offsetCun: 5,
+      lateralCun: 0.5,
+    },
   },
   {
     code: 'KI12',
@@ -102,6 +172,13 @@ export const KI_POINTS = [
     pinyin: 'Dàhè',
     aliases: ['阴维', '阴关'],
     intersectingMeridianIds: ['KI', 'chong'],
+    placement: {
+      type: 'abdomen',
+      origin: 'umbilicus',
+      direction: 'below',
+      offsetCun: 4,
+      lateralCun: 0.5,
+    },
   },
   {
     code: 'KI13',
@@ -110,6 +187,13 @@ export const KI_POINTS = [
     pinyin: 'Qìxué',
     aliases: ['胞门', '子户'],
     intersectingMeridianIds: ['KI', 'chong'],
+    placement: {
+      type: 'abdomen',
+      origin: 'umbilicus',
+      direction: 'below',
+      offsetCun: 3,
+      lateralCun: 0.5,
+    },
   },
   {
     code: 'KI14',
@@ -118,6 +202,13 @@ export const KI_POINTS = [
     pinyin: 'Sìmǎn',
     aliases: ['髓府'],
     intersectingMeridianIds: ['KI', 'chong'],
+    placement: {
+      type: 'abdomen',
+      origin: 'umbilicus',
+      direction: 'below',
+      offsetCun: 2,
+      lateralCun: 0.5,
+    },
   },
   {
     code: 'KI15',
@@ -125,6 +216,13 @@ export const KI_POINTS = [
     nameTraditional: '中注',
     pinyin: 'Zhōngzhù',
     intersectingMeridianIds: ['KI', 'chong'],
+    placement: {
+      type: 'abdomen',
+      origin: 'umbilicus',
+      direction: 'below',
+      offsetCun: 1,
+      lateralCun: 0.5,
+    },
   },
   {
     code: 'KI16',
@@ -133,6 +231,7 @@ export const KI_POINTS = [
     traditionalVariants: ['肓兪'],
     pinyin: 'Huāngshū',
     intersectingMeridianIds: ['KI', 'chong'],
+    placement: { type: 'abdomen', origin: 'umbilicus', lateralCun: 0.5 },
   },
   {
     code: 'KI17',
@@ -140,6 +239,13 @@ export const KI_POINTS = [
     nameTraditional: '商曲',
     pinyin: 'Shāngqū',
     intersectingMeridianIds: ['KI', 'chong'],
+    placement: {
+      type: 'abdomen',
+      origin: 'umbilicus',
+      direction: 'above',
+      offsetCun: 2,
+      lateralCun: 0.5,
+    },
   },
   {
     code: 'KI18',
@@ -147,6 +253,13 @@ export const KI_POINTS = [
     nameTraditional: '石關',
     pinyin: 'Shíguān',
     intersectingMeridianIds: ['KI', 'chong'],
+    placement: {
+      type: 'abdomen',
+      origin: 'umbilicus',
+      direction: 'above',
+      offsetCun: 3,
+      lateralCun: 0.5,
+    },
   },
   {
     code: 'KI19',
@@ -155,6 +268,13 @@ export const KI_POINTS = [
     pinyin: 'Yīndū',
     aliases: ['食宫'],
     intersectingMeridianIds: ['KI', 'chong'],
+    placement: {
+      type: 'abdomen',
+      origin: 'umbilicus',
+      direction: 'above',
+      offsetCun: 4,
+      lateralCun: 0.5,
+    },
   },
   {
     code: 'KI20',
@@ -163,6 +283,13 @@ export const KI_POINTS = [
     pinyin: 'Fùtōnggǔ',
     aliases: ['通谷'],
     intersectingMeridianIds: ['KI', 'chong'],
+    placement: {
+      type: 'abdomen',
+      origin: 'umbilicus',
+      direction: 'above',
+      offsetCun: 5,
+      lateralCun: 0.5,
+    },
   },
   {
     code: 'KI21',
@@ -171,36 +298,48 @@ export const KI_POINTS = [
     pinyin: 'Yōumén',
     aliases: ['上门'],
     intersectingMeridianIds: ['KI', 'chong'],
+    placement: {
+      type: 'abdomen',
+      origin: 'umbilicus',
+      direction: 'above',
+      offsetCun: 6,
+      lateralCun: 0.5,
+    },
   },
   {
     code: 'KI22',
     nameZh: '步廊',
     nameTraditional: '步廊',
     pinyin: 'Bùláng',
+    placement: { type: 'chest', intercostalSpace: 5, lateralCun: 2 },
   },
   {
     code: 'KI23',
     nameZh: '神封',
     nameTraditional: '神封',
     pinyin: 'Shénfēng',
+    placement: { type: 'chest', intercostalSpace: 4, lateralCun: 2 },
   },
   {
     code: 'KI24',
     nameZh: '灵墟',
     nameTraditional: '靈墟',
     pinyin: 'Língxū',
+    placement: { type: 'chest', intercostalSpace: 3, lateralCun: 2 },
   },
   {
     code: 'KI25',
     nameZh: '神藏',
     nameTraditional: '神藏',
     pinyin: 'Shéncáng',
+    placement: { type: 'chest', intercostalSpace: 2, lateralCun: 2 },
   },
   {
     code: 'KI26',
     nameZh: '彧中',
     nameTraditional: '彧中',
     pinyin: 'Yùzhōng',
+    placement: { type: 'chest', intercostalSpace: 1, lateralCun: 2 },
   },
   {
     code: 'KI27',
@@ -209,5 +348,6 @@ export const KI_POINTS = [
     traditionalVariants: ['兪府'],
     pinyin: 'Shūfǔ',
     aliases: ['输府'],
+    placement: { type: 'chest', level: 'belowClavicle', lateralCun: 2 },
   },
 ];

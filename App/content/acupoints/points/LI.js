@@ -7,6 +7,7 @@ export const LI_POINTS = [
     aliases: ['绝阳'],
     categories: [{ type: 'well', meridianId: 'LI' }],
     fiveElement: 'metal',
+    placement: { type: 'nail', digit: 'indexFinger', side: 'radial', offsetCun: 0.1 },
   },
   {
     code: 'LI2',
@@ -16,6 +17,12 @@ export const LI_POINTS = [
     aliases: ['间谷'],
     categories: [{ type: 'spring', meridianId: 'LI' }],
     fiveElement: 'water',
+    placement: {
+      type: 'adjacent',
+      landmark: 'mcpJoint2RadialSide',
+      aspect: 'radial',
+      offsetMm: { distal: 13, anterior: 3 },
+    },
   },
   {
     code: 'LI3',
@@ -25,6 +32,12 @@ export const LI_POINTS = [
     aliases: ['少谷'],
     categories: [{ type: 'stream', meridianId: 'LI' }],
     fiveElement: 'wood',
+    placement: {
+      type: 'adjacent',
+      landmark: 'mcpJoint2RadialSide',
+      aspect: 'radial',
+      offsetMm: { proximal: 11, posterior: 6 },
+    },
   },
   {
     code: 'LI4',
@@ -33,6 +46,12 @@ export const LI_POINTS = [
     pinyin: 'Hégǔ',
     aliases: ['虎口'],
     categories: [{ type: 'source', meridianId: 'LI' }],
+    placement: {
+      type: 'adjacent',
+      landmark: 'metacarpal2Midpoint',
+      aspect: 'posterior',
+      offsetMm: { radial: 9 },
+    },
   },
   {
     code: 'LI5',
@@ -43,6 +62,7 @@ export const LI_POINTS = [
     aliases: ['中魁'],
     categories: [{ type: 'river', meridianId: 'LI' }],
     fiveElement: 'fire',
+    placement: { type: 'landmark', landmark: 'anatomicalSnuffbox' },
   },
   {
     code: 'LI6',
@@ -50,6 +70,13 @@ export const LI_POINTS = [
     nameTraditional: '偏歷',
     pinyin: 'Piānlì',
     categories: [{ type: 'connecting', meridianId: 'LI' }],
+    placement: {
+      type: 'segment',
+      line: 'forearmDorsalRadial',
+      origin: 'dorsalWristCrease',
+      direction: 'above',
+      offsetCun: 3,
+    },
   },
   {
     code: 'LI7',
@@ -58,18 +85,39 @@ export const LI_POINTS = [
     pinyin: 'Wēnliū',
     aliases: ['逆注', '蛇头', '池头'],
     categories: [{ type: 'cleft', meridianId: 'LI' }],
+    placement: {
+      type: 'segment',
+      line: 'forearmDorsalRadial',
+      origin: 'dorsalWristCrease',
+      direction: 'above',
+      offsetCun: 5,
+    },
   },
   {
     code: 'LI8',
     nameZh: '下廉',
     nameTraditional: '下廉',
     pinyin: 'Xiàlián',
+    placement: {
+      type: 'segment',
+      line: 'forearmDorsalRadial',
+      origin: 'cubitalCrease',
+      direction: 'below',
+      offsetCun: 4,
+    },
   },
   {
     code: 'LI9',
     nameZh: '上廉',
     nameTraditional: '上廉',
     pinyin: 'Shànglián',
+    placement: {
+      type: 'segment',
+      line: 'forearmDorsalRadial',
+      origin: 'cubitalCrease',
+      direction: 'below',
+      offsetCun: 3,
+    },
   },
   {
     code: 'LI10',
@@ -77,6 +125,13 @@ export const LI_POINTS = [
     nameTraditional: '手三里',
     pinyin: 'Shǒusānlǐ',
     aliases: ['三里'],
+    placement: {
+      type: 'segment',
+      line: 'forearmDorsalRadial',
+      origin: 'cubitalCrease',
+      direction: 'below',
+      offsetCun: 2,
+    },
   },
   {
     code: 'LI11',
@@ -85,12 +140,19 @@ export const LI_POINTS = [
     pinyin: 'Qūchí',
     categories: [{ type: 'sea', meridianId: 'LI' }],
     fiveElement: 'earth',
+    placement: { type: 'between', from: 'LU5', to: 'lateralHumeralEpicondyle', fraction: 1 / 2 },
   },
   {
     code: 'LI12',
     nameZh: '肘髎',
     nameTraditional: '肘髎',
     pinyin: 'Zhǒuliáo',
+    placement: {
+      type: 'adjacent',
+      landmark: 'lateralHumeralEpicondyle',
+      aspect: 'radial',
+      offsetMm: { proximal: 24, anterior: 10 },
+    },
   },
   {
     code: 'LI13',
@@ -98,12 +160,26 @@ export const LI_POINTS = [
     nameTraditional: '手五里',
     pinyin: 'Shǒuwǔlǐ',
     aliases: ['五里'],
+    placement: {
+      type: 'segment',
+      line: 'upperArmLateral',
+      origin: 'cubitalCrease',
+      direction: 'above',
+      offsetCun: 3,
+    },
   },
   {
     code: 'LI14',
     nameZh: '臂臑',
     nameTraditional: '臂臑',
     pinyin: 'Bìnào',
+    placement: {
+      type: 'segment',
+      line: 'upperArmLateral',
+      origin: 'LI11',
+      direction: 'above',
+      offsetCun: 7,
+    },
   },
   {
     code: 'LI15',
@@ -112,6 +188,12 @@ export const LI_POINTS = [
     pinyin: 'Jiānyú',
     aliases: ['中肩井', '偏肩'],
     intersectingMeridianIds: ['LI', 'yangqiao'],
+    placement: {
+      type: 'adjacent',
+      landmark: 'acromionAnteriorEnd',
+      aspect: 'superior',
+      offsetMm: { lateral: 13, anterior: 6 },
+    },
   },
   {
     code: 'LI16',
@@ -119,12 +201,24 @@ export const LI_POINTS = [
     nameTraditional: '巨骨',
     pinyin: 'Jùgǔ',
     intersectingMeridianIds: ['LI', 'yangqiao'],
+    placement: {
+      type: 'adjacent',
+      landmark: 'clavicleAcromialEnd',
+      aspect: 'superior',
+      offsetMm: { posterior: 18, medial: 3 },
+    },
   },
   {
     code: 'LI17',
     nameZh: '天鼎',
     nameTraditional: '天鼎',
     pinyin: 'Tiāndǐng',
+    placement: {
+      type: 'intersection',
+      verticalWith: 'sternocleidomastoidLowerPosteriorBorder',
+      levelWith: 'cricoidCartilage',
+      aspect: 'anterior',
+    },
   },
   {
     code: 'LI18',
@@ -132,6 +226,12 @@ export const LI_POINTS = [
     nameTraditional: '扶突',
     pinyin: 'Fútū',
     aliases: ['水穴'],
+    placement: {
+      type: 'intersection',
+      verticalWith: 'sternocleidomastoidBelly',
+      levelWith: 'thyroidCartilageSuperiorBorder',
+      aspect: 'lateral',
+    },
   },
   {
     code: 'LI19',
@@ -139,6 +239,12 @@ export const LI_POINTS = [
     nameTraditional: '口禾髎',
     pinyin: 'Kǒuhéliáo',
     aliases: ['禾髎'],
+    placement: {
+      type: 'intersection',
+      verticalWith: 'nostrilLateralMargin',
+      levelWith: 'philtrumMidpoint',
+      aspect: 'anterior',
+    },
   },
   {
     code: 'LI20',
@@ -147,5 +253,11 @@ export const LI_POINTS = [
     pinyin: 'Yíngxiāng',
     aliases: ['冲阳'],
     intersectingMeridianIds: ['LI', 'ST'],
+    placement: {
+      type: 'adjacent',
+      landmark: 'nasalAlaMidpoint',
+      aspect: 'anterior',
+      offsetMm: { lateral: 3.5 },
+    },
   },
 ];

@@ -6,6 +6,7 @@ export const LR_POINTS = [
     pinyin: 'Dàdūn',
     categories: [{ type: 'well', meridianId: 'LR' }],
     fiveElement: 'wood',
+    placement: { type: 'nail', digit: 'greatToe', side: 'lateral', offsetCun: 0.1 },
   },
   {
     code: 'LR2',
@@ -14,6 +15,12 @@ export const LR_POINTS = [
     pinyin: 'Xíngjiān',
     categories: [{ type: 'spring', meridianId: 'LR' }],
     fiveElement: 'fire',
+    placement: {
+      type: 'adjacent',
+      landmark: 'webMarginOfToes1And2',
+      aspect: 'superior',
+      offsetMm: { posterior: 4 },
+    },
   },
   {
     code: 'LR3',
@@ -25,6 +32,12 @@ export const LR_POINTS = [
       { type: 'source', meridianId: 'LR' },
     ],
     fiveElement: 'earth',
+    placement: {
+      type: 'adjacent',
+      landmark: 'metatarsal1And2BaseJunction',
+      aspect: 'superior',
+      offsetMm: { anterior: 16 },
+    },
   },
   {
     code: 'LR4',
@@ -34,6 +47,7 @@ export const LR_POINTS = [
     aliases: ['悬泉'],
     categories: [{ type: 'river', meridianId: 'LR' }],
     fiveElement: 'metal',
+    placement: { type: 'between', from: 'SP5', to: 'ST41', fraction: 1 / 2 },
   },
   {
     code: 'LR5',
@@ -42,6 +56,13 @@ export const LR_POINTS = [
     pinyin: 'Lígōu',
     aliases: ['交仪'],
     categories: [{ type: 'connecting', meridianId: 'LR' }],
+    placement: {
+      type: 'segment',
+      line: 'tibiaMedialSurface',
+      origin: 'medialMalleolus',
+      direction: 'above',
+      offsetCun: 5,
+    },
   },
   {
     code: 'LR6',
@@ -50,12 +71,27 @@ export const LR_POINTS = [
     pinyin: 'Zhōngdū',
     aliases: ['中郄'],
     categories: [{ type: 'cleft', meridianId: 'LR' }],
+    placement: {
+      type: 'segment',
+      line: 'tibiaMedialSurface',
+      origin: 'medialMalleolus',
+      direction: 'above',
+      offsetCun: 7,
+    },
   },
   {
     code: 'LR7',
     nameZh: '膝关',
     nameTraditional: '膝關',
     pinyin: 'Xīguān',
+    placement: {
+      type: 'offset',
+      origin: 'SP9',
+      direction: 'posterior',
+      offsetCun: 1,
+      scale: 'lowerLegMedial',
+      aspect: 'medial',
+    },
   },
   {
     code: 'LR8',
@@ -64,12 +100,20 @@ export const LR_POINTS = [
     pinyin: 'Qūquán',
     categories: [{ type: 'sea', meridianId: 'LR' }],
     fiveElement: 'water',
+    placement: { type: 'landmark', landmark: 'poplitealCreaseMedialEnd' },
   },
   {
     code: 'LR9',
     nameZh: '阴包',
     nameTraditional: '陰包',
     pinyin: 'Yīnbāo',
+    placement: {
+      type: 'segment',
+      line: 'thighMedial',
+      origin: 'patellaBase',
+      direction: 'above',
+      offsetCun: 4,
+    },
   },
   {
     code: 'LR10',
@@ -77,18 +121,35 @@ export const LR_POINTS = [
     nameTraditional: '足五里',
     pinyin: 'Zúwǔlǐ',
     aliases: ['五里'],
+    placement: {
+      type: 'offset',
+      origin: 'ST30',
+      direction: 'inferior',
+      offsetCun: 3,
+      scale: 'thighAnterior',
+      aspect: 'anterior',
+    },
   },
   {
     code: 'LR11',
     nameZh: '阴廉',
     nameTraditional: '陰廉',
     pinyin: 'Yīnlián',
+    placement: {
+      type: 'offset',
+      origin: 'ST30',
+      direction: 'inferior',
+      offsetCun: 2,
+      scale: 'thighAnterior',
+      aspect: 'anterior',
+    },
   },
   {
     code: 'LR12',
     nameZh: '急脉',
     nameTraditional: '急脈',
     pinyin: 'Jímài',
+    placement: { type: 'abdomen', origin: 'pubicSymphysisSuperiorBorder', lateralCun: 2.5 },
   },
   {
     code: 'LR13',
@@ -101,6 +162,12 @@ export const LR_POINTS = [
       { type: 'influential', meridianId: 'LR', influences: 'zang' },
     ],
     intersectingMeridianIds: ['GB', 'LR'],
+    placement: {
+      type: 'adjacent',
+      landmark: 'rib11FreeEnd',
+      aspect: 'lateral',
+      offsetMm: { inferior: 8 },
+    },
   },
   {
     code: 'LR14',
@@ -109,5 +176,6 @@ export const LR_POINTS = [
     pinyin: 'Qīmén',
     categories: [{ type: 'frontMu', meridianId: 'LR' }],
     intersectingMeridianIds: ['SP', 'LR', 'yinwei'],
+    placement: { type: 'chest', intercostalSpace: 6, lateralCun: 4 },
   },
 ];

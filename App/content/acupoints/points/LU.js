@@ -7,24 +7,40 @@ export const LU_POINTS = [
     aliases: ['膺俞', '膺中俞', '府中俞'],
     categories: [{ type: 'frontMu', meridianId: 'LU' }],
     intersectingMeridianIds: ['LU', 'SP'],
+    placement: { type: 'chest', intercostalSpace: 1, lateralCun: 6 },
   },
   {
     code: 'LU2',
     nameZh: '云门',
     nameTraditional: '雲門',
     pinyin: 'Yúnmén',
+    placement: { type: 'chest', level: 'belowClavicle', lateralCun: 6 },
   },
   {
     code: 'LU3',
     nameZh: '天府',
     nameTraditional: '天府',
     pinyin: 'Tiānfǔ',
+    placement: {
+      type: 'segment',
+      line: 'bicepsLateralBorder',
+      origin: 'anteriorAxillaryFold',
+      direction: 'below',
+      offsetCun: 3,
+    },
   },
   {
     code: 'LU4',
     nameZh: '侠白',
     nameTraditional: '俠白',
     pinyin: 'Xiábái',
+    placement: {
+      type: 'segment',
+      line: 'bicepsLateralBorder',
+      origin: 'anteriorAxillaryFold',
+      direction: 'below',
+      offsetCun: 4,
+    },
   },
   {
     code: 'LU5',
@@ -33,6 +49,12 @@ export const LU_POINTS = [
     pinyin: 'Chǐzé',
     categories: [{ type: 'sea', meridianId: 'LU' }],
     fiveElement: 'water',
+    placement: {
+      type: 'adjacent',
+      landmark: 'bicepsTendon',
+      aspect: 'anterior',
+      offsetMm: { radial: 11 },
+    },
   },
   {
     code: 'LU6',
@@ -40,6 +62,13 @@ export const LU_POINTS = [
     nameTraditional: '孔最',
     pinyin: 'Kǒngzuì',
     categories: [{ type: 'cleft', meridianId: 'LU' }],
+    placement: {
+      type: 'segment',
+      line: 'forearmPalmarRadial',
+      origin: 'palmarWristCrease',
+      direction: 'above',
+      offsetCun: 7,
+    },
   },
   {
     code: 'LU7',
@@ -50,6 +79,13 @@ export const LU_POINTS = [
       { type: 'connecting', meridianId: 'LU' },
       { type: 'confluent', meridianId: 'CV' },
     ],
+    placement: {
+      type: 'segment',
+      line: 'forearmRadialBorder',
+      origin: 'palmarWristCrease',
+      direction: 'above',
+      offsetCun: 1.5,
+    },
   },
   {
     code: 'LU8',
@@ -58,6 +94,13 @@ export const LU_POINTS = [
     pinyin: 'Jīngqú',
     categories: [{ type: 'river', meridianId: 'LU' }],
     fiveElement: 'metal',
+    placement: {
+      type: 'segment',
+      line: 'forearmPalmarRadial',
+      origin: 'palmarWristCrease',
+      direction: 'above',
+      offsetCun: 1,
+    },
   },
   {
     code: 'LU9',
@@ -71,6 +114,7 @@ export const LU_POINTS = [
       { type: 'influential', meridianId: 'LU', influences: 'vessel' },
     ],
     fiveElement: 'earth',
+    placement: { type: 'landmark', landmark: 'wristCreaseRadialEnd' },
   },
   {
     code: 'LU10',
@@ -79,6 +123,12 @@ export const LU_POINTS = [
     pinyin: 'Yújì',
     categories: [{ type: 'spring', meridianId: 'LU' }],
     fiveElement: 'fire',
+    placement: {
+      type: 'adjacent',
+      landmark: 'metacarpal1Midpoint',
+      aspect: 'radial',
+      offsetMm: { anterior: 11 },
+    },
   },
   {
     code: 'LU11',
@@ -87,5 +137,6 @@ export const LU_POINTS = [
     pinyin: 'Shàoshāng',
     categories: [{ type: 'well', meridianId: 'LU' }],
     fiveElement: 'wood',
+    placement: { type: 'nail', digit: 'thumb', side: 'radial', offsetCun: 0.1 },
   },
 ];

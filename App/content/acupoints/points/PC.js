@@ -6,6 +6,7 @@ export const PC_POINTS = [
     pinyin: 'Tiānchí',
     aliases: ['天会'],
     intersectingMeridianIds: ['PC', 'GB'],
+    placement: { type: 'chest', intercostalSpace: 4, lateralCun: 5 },
   },
   {
     code: 'PC2',
@@ -13,6 +14,13 @@ export const PC_POINTS = [
     nameTraditional: '天泉',
     pinyin: 'Tiānquán',
     aliases: ['天温', '天湿'],
+    placement: {
+      type: 'segment',
+      line: 'bicepsMidline',
+      origin: 'anteriorAxillaryFold',
+      direction: 'below',
+      offsetCun: 2,
+    },
   },
   {
     code: 'PC3',
@@ -21,6 +29,12 @@ export const PC_POINTS = [
     pinyin: 'Qūzé',
     categories: [{ type: 'sea', meridianId: 'PC' }],
     fiveElement: 'water',
+    placement: {
+      type: 'adjacent',
+      landmark: 'bicepsTendon',
+      aspect: 'anterior',
+      offsetMm: { ulnar: 9 },
+    },
   },
   {
     code: 'PC4',
@@ -28,6 +42,13 @@ export const PC_POINTS = [
     nameTraditional: '郄門',
     pinyin: 'Xìmén',
     categories: [{ type: 'cleft', meridianId: 'PC' }],
+    placement: {
+      type: 'segment',
+      line: 'forearmPalmarMidline',
+      origin: 'palmarWristCrease',
+      direction: 'above',
+      offsetCun: 5,
+    },
   },
   {
     code: 'PC5',
@@ -36,6 +57,13 @@ export const PC_POINTS = [
     pinyin: 'Jiānshǐ',
     categories: [{ type: 'river', meridianId: 'PC' }],
     fiveElement: 'metal',
+    placement: {
+      type: 'segment',
+      line: 'forearmPalmarMidline',
+      origin: 'palmarWristCrease',
+      direction: 'above',
+      offsetCun: 3,
+    },
   },
   {
     code: 'PC6',
@@ -46,6 +74,13 @@ export const PC_POINTS = [
       { type: 'connecting', meridianId: 'PC' },
       { type: 'confluent', meridianId: 'yinwei' },
     ],
+    placement: {
+      type: 'segment',
+      line: 'forearmPalmarMidline',
+      origin: 'palmarWristCrease',
+      direction: 'above',
+      offsetCun: 2,
+    },
   },
   {
     code: 'PC7',
@@ -57,6 +92,7 @@ export const PC_POINTS = [
       { type: 'source', meridianId: 'PC' },
     ],
     fiveElement: 'earth',
+    placement: { type: 'landmark', landmark: 'palmarWristCrease' },
   },
   {
     code: 'PC8',
@@ -66,6 +102,12 @@ export const PC_POINTS = [
     aliases: ['五里', '掌中'],
     categories: [{ type: 'spring', meridianId: 'PC' }],
     fiveElement: 'fire',
+    placement: {
+      type: 'adjacent',
+      landmark: 'mcpJoint3PalmarSide',
+      aspect: 'anterior',
+      offsetMm: { proximal: 20, radial: 11 },
+    },
   },
   {
     code: 'PC9',
@@ -74,5 +116,6 @@ export const PC_POINTS = [
     pinyin: 'Zhōngchōng',
     categories: [{ type: 'well', meridianId: 'PC' }],
     fiveElement: 'wood',
+    placement: { type: 'landmark', landmark: 'middleFingerTip' },
   },
 ];

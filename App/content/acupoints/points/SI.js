@@ -7,6 +7,7 @@ export const SI_POINTS = [
     aliases: ['小吉'],
     categories: [{ type: 'well', meridianId: 'SI' }],
     fiveElement: 'metal',
+    placement: { type: 'nail', digit: 'littleFinger', side: 'ulnar', offsetCun: 0.1 },
   },
   {
     code: 'SI2',
@@ -15,6 +16,12 @@ export const SI_POINTS = [
     pinyin: 'Qiángǔ',
     categories: [{ type: 'spring', meridianId: 'SI' }],
     fiveElement: 'water',
+    placement: {
+      type: 'adjacent',
+      landmark: 'mcpJoint5UlnarSide',
+      aspect: 'ulnar',
+      offsetMm: { distal: 12, anterior: 2 },
+    },
   },
   {
     code: 'SI3',
@@ -27,6 +34,12 @@ export const SI_POINTS = [
       { type: 'confluent', meridianId: 'GV' },
     ],
     fiveElement: 'wood',
+    placement: {
+      type: 'adjacent',
+      landmark: 'mcpJoint5UlnarSide',
+      aspect: 'ulnar',
+      offsetMm: { proximal: 11, anterior: 1 },
+    },
   },
   {
     code: 'SI4',
@@ -34,6 +47,12 @@ export const SI_POINTS = [
     nameTraditional: '腕骨',
     pinyin: 'Wàngǔ',
     categories: [{ type: 'source', meridianId: 'SI' }],
+    placement: {
+      type: 'adjacent',
+      landmark: 'metacarpal5Base',
+      aspect: 'ulnar',
+      offsetMm: { proximal: 9 },
+    },
   },
   {
     code: 'SI5',
@@ -42,6 +61,12 @@ export const SI_POINTS = [
     pinyin: 'Yánggǔ',
     categories: [{ type: 'river', meridianId: 'SI' }],
     fiveElement: 'fire',
+    placement: {
+      type: 'adjacent',
+      landmark: 'ulnarStyloid',
+      aspect: 'ulnar',
+      offsetMm: { distal: 7 },
+    },
   },
   {
     code: 'SI6',
@@ -49,6 +74,13 @@ export const SI_POINTS = [
     nameTraditional: '養老',
     pinyin: 'Yǎnglǎo',
     categories: [{ type: 'cleft', meridianId: 'SI' }],
+    placement: {
+      type: 'segment',
+      line: 'ulnarHeadRadialBorder',
+      origin: 'dorsalWristCrease',
+      direction: 'above',
+      offsetCun: 1,
+    },
   },
   {
     code: 'SI7',
@@ -56,6 +88,13 @@ export const SI_POINTS = [
     nameTraditional: '支正',
     pinyin: 'Zhīzhèng',
     categories: [{ type: 'connecting', meridianId: 'SI' }],
+    placement: {
+      type: 'segment',
+      line: 'forearmUlnarBorder',
+      origin: 'dorsalWristCrease',
+      direction: 'above',
+      offsetCun: 5,
+    },
   },
   {
     code: 'SI8',
@@ -64,12 +103,26 @@ export const SI_POINTS = [
     pinyin: 'Xiǎohǎi',
     categories: [{ type: 'sea', meridianId: 'SI' }],
     fiveElement: 'earth',
+    placement: {
+      type: 'between',
+      from: 'olecranon',
+      to: 'medialHumeralEpicondyle',
+      fraction: 1 / 2,
+    },
   },
   {
     code: 'SI9',
     nameZh: '肩贞',
     nameTraditional: '肩貞',
     pinyin: 'Jiānzhēn',
+    placement: {
+      type: 'offset',
+      origin: 'posteriorAxillaryFold',
+      direction: 'superior',
+      offsetCun: 1,
+      scale: 'upperArm',
+      aspect: 'posterior',
+    },
   },
   {
     code: 'SI10',
@@ -78,12 +131,25 @@ export const SI_POINTS = [
     traditionalVariants: ['臑兪'],
     pinyin: 'Nàoshū',
     intersectingMeridianIds: ['SI', 'yangwei', 'yangqiao'],
+    placement: {
+      type: 'intersection',
+      verticalWith: 'posteriorAxillaryFold',
+      levelWith: 'scapularSpineInferiorBorder',
+      aspect: 'posterior',
+    },
   },
   {
     code: 'SI11',
     nameZh: '天宗',
     nameTraditional: '天宗',
     pinyin: 'Tiānzōng',
+    placement: {
+      type: 'between',
+      from: 'scapularSpineMidpoint',
+      to: 'scapulaInferiorAngle',
+      fraction: 1 / 3,
+      aspect: 'posterior',
+    },
   },
   {
     code: 'SI12',
@@ -91,12 +157,25 @@ export const SI_POINTS = [
     nameTraditional: '秉風',
     pinyin: 'Bǐngfēng',
     intersectingMeridianIds: ['LI', 'SI', 'TE', 'GB'],
+    placement: {
+      type: 'adjacent',
+      landmark: 'scapularSpineMidpoint',
+      aspect: 'posterior',
+      offsetMm: { superior: 20 },
+    },
   },
   {
     code: 'SI13',
     nameZh: '曲垣',
     nameTraditional: '曲垣',
     pinyin: 'Qūyuán',
+    placement: {
+      type: 'between',
+      from: 'SI10',
+      to: 'spinousProcessT2',
+      fraction: 1 / 2,
+      aspect: 'posterior',
+    },
   },
   {
     code: 'SI14',
@@ -104,6 +183,7 @@ export const SI_POINTS = [
     nameTraditional: '肩外俞',
     traditionalVariants: ['肩外兪'],
     pinyin: 'Jiānwàishū',
+    placement: { type: 'back', vertebra: 'T1', lateralCun: 3 },
   },
   {
     code: 'SI15',
@@ -111,6 +191,7 @@ export const SI_POINTS = [
     nameTraditional: '肩中俞',
     traditionalVariants: ['肩中兪'],
     pinyin: 'Jiānzhōngshū',
+    placement: { type: 'back', vertebra: 'C7', lateralCun: 2 },
   },
   {
     code: 'SI16',
@@ -118,12 +199,24 @@ export const SI_POINTS = [
     nameTraditional: '天窗',
     pinyin: 'Tiānchuāng',
     aliases: ['窗笼'],
+    placement: {
+      type: 'intersection',
+      verticalWith: 'sternocleidomastoidPosteriorBorder',
+      levelWith: 'thyroidCartilageSuperiorBorder',
+      aspect: 'lateral',
+    },
   },
   {
     code: 'SI17',
     nameZh: '天容',
     nameTraditional: '天容',
     pinyin: 'Tiānróng',
+    placement: {
+      type: 'adjacent',
+      landmark: 'mandibularAngle',
+      aspect: 'lateral',
+      offsetMm: { posterior: 15 },
+    },
   },
   {
     code: 'SI18',
@@ -132,6 +225,12 @@ export const SI_POINTS = [
     pinyin: 'Quánliáo',
     aliases: ['兑骨'],
     intersectingMeridianIds: ['SI', 'TE'],
+    placement: {
+      type: 'intersection',
+      verticalWith: 'outerCanthus',
+      levelWith: 'zygomaticBoneInferiorBorder',
+      aspect: 'anterior',
+    },
   },
   {
     code: 'SI19',
@@ -140,5 +239,11 @@ export const SI_POINTS = [
     pinyin: 'Tīnggōng',
     aliases: ['多所闻'],
     intersectingMeridianIds: ['SI', 'TE', 'GB'],
+    placement: {
+      type: 'adjacent',
+      landmark: 'tragusCentre',
+      aspect: 'lateral',
+      offsetMm: { anterior: 6 },
+    },
   },
 ];

@@ -6,6 +6,7 @@ export const SP_POINTS = [
     pinyin: 'Yǐnbái',
     categories: [{ type: 'well', meridianId: 'SP' }],
     fiveElement: 'wood',
+    placement: { type: 'nail', digit: 'greatToe', side: 'medial', offsetCun: 0.1 },
   },
   {
     code: 'SP2',
@@ -14,6 +15,12 @@ export const SP_POINTS = [
     pinyin: 'Dàdū',
     categories: [{ type: 'spring', meridianId: 'SP' }],
     fiveElement: 'fire',
+    placement: {
+      type: 'adjacent',
+      landmark: 'mtpJoint1',
+      aspect: 'medial',
+      offsetMm: { anterior: 18, inferior: 3 },
+    },
   },
   {
     code: 'SP3',
@@ -25,6 +32,12 @@ export const SP_POINTS = [
       { type: 'source', meridianId: 'SP' },
     ],
     fiveElement: 'earth',
+    placement: {
+      type: 'adjacent',
+      landmark: 'mtpJoint1',
+      aspect: 'medial',
+      offsetMm: { posterior: 17, inferior: 3 },
+    },
   },
   {
     code: 'SP4',
@@ -35,6 +48,12 @@ export const SP_POINTS = [
       { type: 'connecting', meridianId: 'SP' },
       { type: 'confluent', meridianId: 'chong' },
     ],
+    placement: {
+      type: 'adjacent',
+      landmark: 'metatarsal1Base',
+      aspect: 'medial',
+      offsetMm: { anterior: 10, inferior: 14 },
+    },
   },
   {
     code: 'SP5',
@@ -43,6 +62,12 @@ export const SP_POINTS = [
     pinyin: 'Shāngqiū',
     categories: [{ type: 'river', meridianId: 'SP' }],
     fiveElement: 'metal',
+    placement: {
+      type: 'between',
+      from: 'navicularTuberosity',
+      to: 'medialMalleolus',
+      fraction: 1 / 2,
+    },
   },
   {
     code: 'SP6',
@@ -50,6 +75,13 @@ export const SP_POINTS = [
     nameTraditional: '三陰交',
     pinyin: 'Sānyīnjiāo',
     intersectingMeridianIds: ['SP', 'KI', 'LR'],
+    placement: {
+      type: 'segment',
+      line: 'tibiaMedialBorder',
+      origin: 'medialMalleolus',
+      direction: 'above',
+      offsetCun: 3,
+    },
   },
   {
     code: 'SP7',
@@ -57,6 +89,13 @@ export const SP_POINTS = [
     nameTraditional: '漏谷',
     pinyin: 'Lòugǔ',
     aliases: ['太阴络'],
+    placement: {
+      type: 'segment',
+      line: 'tibiaMedialBorder',
+      origin: 'medialMalleolus',
+      direction: 'above',
+      offsetCun: 6,
+    },
   },
   {
     code: 'SP8',
@@ -65,6 +104,13 @@ export const SP_POINTS = [
     pinyin: 'Dìjī',
     aliases: ['脾舍'],
     categories: [{ type: 'cleft', meridianId: 'SP' }],
+    placement: {
+      type: 'segment',
+      line: 'tibiaMedialBorder',
+      origin: 'SP9',
+      direction: 'below',
+      offsetCun: 3,
+    },
   },
   {
     code: 'SP9',
@@ -73,6 +119,12 @@ export const SP_POINTS = [
     pinyin: 'Yīnlíngquán',
     categories: [{ type: 'sea', meridianId: 'SP' }],
     fiveElement: 'water',
+    placement: {
+      type: 'adjacent',
+      landmark: 'tibiaMedialCondyle',
+      aspect: 'medial',
+      offsetMm: { inferior: 17, posterior: 8 },
+    },
   },
   {
     code: 'SP10',
@@ -80,12 +132,26 @@ export const SP_POINTS = [
     nameTraditional: '血海',
     pinyin: 'Xuèhǎi',
     aliases: ['百虫窠'],
+    placement: {
+      type: 'segment',
+      line: 'vastusMedialis',
+      origin: 'patellaBase',
+      direction: 'above',
+      offsetCun: 2,
+    },
   },
   {
     code: 'SP11',
     nameZh: '箕门',
     nameTraditional: '箕門',
     pinyin: 'Jīmén',
+    placement: {
+      type: 'segmentFraction',
+      line: 'thighAnteromedial',
+      from: 'patellaBaseMedialEnd',
+      to: 'SP12',
+      fraction: 2 / 3,
+    },
   },
   {
     code: 'SP12',
@@ -94,6 +160,12 @@ export const SP_POINTS = [
     pinyin: 'Chōngmén',
     aliases: ['慈宫', '上慈宫'],
     intersectingMeridianIds: ['SP', 'LR'],
+    placement: {
+      type: 'intersection',
+      verticalWith: 'femoralArteryLateralBorder',
+      levelWith: 'pubicSymphysisSuperiorBorder',
+      aspect: 'anterior',
+    },
   },
   {
     code: 'SP13',
@@ -101,6 +173,13 @@ export const SP_POINTS = [
     nameTraditional: '府舍',
     pinyin: 'Fǔshè',
     intersectingMeridianIds: ['SP', 'LR', 'yinwei'],
+    placement: {
+      type: 'abdomen',
+      origin: 'umbilicus',
+      direction: 'below',
+      offsetCun: 4.3,
+      lateralCun: 4,
+    },
   },
   {
     code: 'SP14',
@@ -108,6 +187,13 @@ export const SP_POINTS = [
     nameTraditional: '腹結',
     pinyin: 'Fùjié',
     aliases: ['肠窟', '腹屈'],
+    placement: {
+      type: 'abdomen',
+      origin: 'umbilicus',
+      direction: 'below',
+      offsetCun: 1.3,
+      lateralCun: 4,
+    },
   },
   {
     code: 'SP15',
@@ -115,6 +201,7 @@ export const SP_POINTS = [
     nameTraditional: '大橫',
     pinyin: 'Dàhéng',
     intersectingMeridianIds: ['SP', 'yinwei'],
+    placement: { type: 'abdomen', origin: 'umbilicus', lateralCun: 4 },
   },
   {
     code: 'SP16',
@@ -122,6 +209,13 @@ export const SP_POINTS = [
     nameTraditional: '腹哀',
     pinyin: "Fù'āi",
     intersectingMeridianIds: ['SP', 'yinwei'],
+    placement: {
+      type: 'abdomen',
+      origin: 'umbilicus',
+      direction: 'above',
+      offsetCun: 3,
+      lateralCun: 4,
+    },
   },
   {
     code: 'SP17',
@@ -129,6 +223,7 @@ export const SP_POINTS = [
     nameTraditional: '食竇',
     pinyin: 'Shídòu',
     aliases: ['命关'],
+    placement: { type: 'chest', intercostalSpace: 5, lateralCun: 6 },
   },
   {
     code: 'SP18',
@@ -136,12 +231,14 @@ export const SP_POINTS = [
     nameTraditional: '天溪',
     traditionalVariants: ['天谿'],
     pinyin: 'Tiānxī',
+    placement: { type: 'chest', intercostalSpace: 4, lateralCun: 6 },
   },
   {
     code: 'SP19',
     nameZh: '胸乡',
     nameTraditional: '胸鄉',
     pinyin: 'Xiōngxiāng',
+    placement: { type: 'chest', intercostalSpace: 3, lateralCun: 6 },
   },
   {
     code: 'SP20',
@@ -149,6 +246,7 @@ export const SP_POINTS = [
     nameTraditional: '周榮',
     pinyin: 'Zhōuróng',
     aliases: ['周营'],
+    placement: { type: 'chest', intercostalSpace: 2, lateralCun: 6 },
   },
   {
     code: 'SP21',
@@ -156,5 +254,6 @@ export const SP_POINTS = [
     nameTraditional: '大包',
     pinyin: 'Dàbāo',
     categories: [{ type: 'connecting', meridianId: 'SP', isGreatConnecting: true }],
+    placement: { type: 'midaxillary', intercostalSpace: 6 },
   },
 ];

@@ -6,12 +6,19 @@ export const ST_POINTS = [
     pinyin: 'Chéngqì',
     aliases: ['鼷穴', '面髎'],
     intersectingMeridianIds: ['ST', 'CV', 'yangqiao'],
+    placement: {
+      type: 'intersection',
+      verticalWith: 'pupilLine',
+      levelWith: 'infraorbitalMargin',
+      aspect: 'anterior',
+    },
   },
   {
     code: 'ST2',
     nameZh: '四白',
     nameTraditional: '四白',
     pinyin: 'Sìbái',
+    placement: { type: 'landmark', landmark: 'infraorbitalForamen' },
   },
   {
     code: 'ST3',
@@ -19,6 +26,12 @@ export const ST_POINTS = [
     nameTraditional: '巨髎',
     pinyin: 'Jùliáo',
     intersectingMeridianIds: ['ST', 'yangqiao'],
+    placement: {
+      type: 'intersection',
+      verticalWith: 'pupilLine',
+      levelWith: 'nasalAlaInferiorBorder',
+      aspect: 'anterior',
+    },
   },
   {
     code: 'ST4',
@@ -27,6 +40,14 @@ export const ST_POINTS = [
     pinyin: 'Dìcāng',
     aliases: ['会维'],
     intersectingMeridianIds: ['LI', 'ST', 'yangqiao'],
+    placement: {
+      type: 'offset',
+      origin: 'mouthAngle',
+      direction: 'lateral',
+      offsetCun: 0.4,
+      scale: 'finger',
+      aspect: 'anterior',
+    },
   },
   {
     code: 'ST5',
@@ -34,6 +55,12 @@ export const ST_POINTS = [
     nameTraditional: '大迎',
     pinyin: 'Dàyíng',
     aliases: ['髓孔'],
+    placement: {
+      type: 'adjacent',
+      landmark: 'masseterAnteriorBorder',
+      aspect: 'lateral',
+      offsetMm: { anterior: 4 },
+    },
   },
   {
     code: 'ST6',
@@ -41,6 +68,12 @@ export const ST_POINTS = [
     nameTraditional: '頰車',
     pinyin: 'Jiáchē',
     aliases: ['机关', '曲牙'],
+    placement: {
+      type: 'adjacent',
+      landmark: 'mandibularAngle',
+      aspect: 'lateral',
+      offsetMm: { anterior: 11, superior: 10 },
+    },
   },
   {
     code: 'ST7',
@@ -48,6 +81,12 @@ export const ST_POINTS = [
     nameTraditional: '下關',
     pinyin: 'Xiàguān',
     intersectingMeridianIds: ['ST', 'GB'],
+    placement: {
+      type: 'adjacent',
+      landmark: 'zygomaticArchMidpoint',
+      aspect: 'lateral',
+      offsetMm: { inferior: 10 },
+    },
   },
   {
     code: 'ST8',
@@ -55,6 +94,13 @@ export const ST_POINTS = [
     nameTraditional: '頭維',
     pinyin: 'Tóuwéi',
     intersectingMeridianIds: ['ST', 'GB', 'yangwei'],
+    placement: {
+      type: 'scalp',
+      origin: 'anteriorHairline',
+      direction: 'above',
+      offsetCun: 0.5,
+      lateralCun: 4.5,
+    },
   },
   {
     code: 'ST9',
@@ -63,6 +109,12 @@ export const ST_POINTS = [
     pinyin: 'Rényíng',
     aliases: ['天五会', '五会'],
     intersectingMeridianIds: ['ST', 'GB'],
+    placement: {
+      type: 'intersection',
+      verticalWith: 'sternocleidomastoidAnteriorBorder',
+      levelWith: 'thyroidCartilageSuperiorBorder',
+      aspect: 'anterior',
+    },
   },
   {
     code: 'ST10',
@@ -70,6 +122,12 @@ export const ST_POINTS = [
     nameTraditional: '水突',
     pinyin: 'Shuǐtū',
     aliases: ['水门'],
+    placement: {
+      type: 'intersection',
+      verticalWith: 'sternocleidomastoidLowerAnteriorBorder',
+      levelWith: 'cricoidCartilage',
+      aspect: 'anterior',
+    },
   },
   {
     code: 'ST11',
@@ -77,6 +135,7 @@ export const ST_POINTS = [
     nameTraditional: '氣舍',
     pinyin: 'Qìshè',
     pinyinVariants: ['Qìshě'],
+    placement: { type: 'landmark', landmark: 'lesserSupraclavicularFossa' },
   },
   {
     code: 'ST12',
@@ -84,78 +143,127 @@ export const ST_POINTS = [
     nameTraditional: '缺盆',
     pinyin: 'Quēpén',
     aliases: ['天盖'],
+    placement: { type: 'chest', level: 'aboveClavicle', lateralCun: 4 },
   },
   {
     code: 'ST13',
     nameZh: '气户',
     nameTraditional: '氣戶',
     pinyin: 'Qìhù',
+    placement: { type: 'chest', level: 'belowClavicle', lateralCun: 4 },
   },
   {
     code: 'ST14',
     nameZh: '库房',
     nameTraditional: '庫房',
     pinyin: 'Kùfáng',
+    placement: { type: 'chest', intercostalSpace: 1, lateralCun: 4 },
   },
   {
     code: 'ST15',
     nameZh: '屋翳',
     nameTraditional: '屋翳',
     pinyin: 'Wūyì',
+    placement: { type: 'chest', intercostalSpace: 2, lateralCun: 4 },
   },
   {
     code: 'ST16',
     nameZh: '膺窗',
     nameTraditional: '膺窗',
     pinyin: 'Yīngchuāng',
+    placement: { type: 'chest', intercostalSpace: 3, lateralCun: 4 },
   },
   {
     code: 'ST17',
     nameZh: '乳中',
     nameTraditional: '乳中',
     pinyin: 'Rǔzhōng',
+    placement: { type: 'chest', intercostalSpace: 4, lateralCun: 4 },
   },
   {
     code: 'ST18',
     nameZh: '乳根',
     nameTraditional: '乳根',
     pinyin: 'Rǔgēn',
+    placement: { type: 'chest', intercostalSpace: 5, lateralCun: 4 },
   },
   {
     code: 'ST19',
     nameZh: '不容',
     nameTraditional: '不容',
     pinyin: 'Bùróng',
+    placement: {
+      type: 'abdomen',
+      origin: 'umbilicus',
+      direction: 'above',
+      offsetCun: 6,
+      lateralCun: 2,
+    },
   },
   {
     code: 'ST20',
     nameZh: '承满',
     nameTraditional: '承滿',
     pinyin: 'Chéngmǎn',
+    placement: {
+      type: 'abdomen',
+      origin: 'umbilicus',
+      direction: 'above',
+      offsetCun: 5,
+      lateralCun: 2,
+    },
   },
   {
     code: 'ST21',
     nameZh: '梁门',
     nameTraditional: '梁門',
     pinyin: 'Liángmén',
+    placement: {
+      type: 'abdomen',
+      origin: 'umbilicus',
+      direction: 'above',
+      offsetCun: 4,
+      lateralCun: 2,
+    },
   },
   {
     code: 'ST22',
     nameZh: '关门',
     nameTraditional: '關門',
     pinyin: 'Guānmén',
+    placement: {
+      type: 'abdomen',
+      origin: 'umbilicus',
+      direction: 'above',
+      offsetCun: 3,
+      lateralCun: 2,
+    },
   },
   {
     code: 'ST23',
     nameZh: '太乙',
     nameTraditional: '太乙',
     pinyin: 'Tàiyǐ',
+    placement: {
+      type: 'abdomen',
+      origin: 'umbilicus',
+      direction: 'above',
+      offsetCun: 2,
+      lateralCun: 2,
+    },
   },
   {
     code: 'ST24',
     nameZh: '滑肉门',
     nameTraditional: '滑肉門',
     pinyin: 'Huáròumén',
+    placement: {
+      type: 'abdomen',
+      origin: 'umbilicus',
+      direction: 'above',
+      offsetCun: 1,
+      lateralCun: 2,
+    },
   },
   {
     code: 'ST25',
@@ -164,12 +272,20 @@ export const ST_POINTS = [
     pinyin: 'Tiānshū',
     aliases: ['长溪', '谷门'],
     categories: [{ type: 'frontMu', meridianId: 'LI' }],
+    placement: { type: 'abdomen', origin: 'umbilicus', lateralCun: 2 },
   },
   {
     code: 'ST26',
     nameZh: '外陵',
     nameTraditional: '外陵',
     pinyin: 'Wàilíng',
+    placement: {
+      type: 'abdomen',
+      origin: 'umbilicus',
+      direction: 'below',
+      offsetCun: 1,
+      lateralCun: 2,
+    },
   },
   {
     code: 'ST27',
@@ -177,12 +293,26 @@ export const ST_POINTS = [
     nameTraditional: '大巨',
     pinyin: 'Dàjù',
     aliases: ['腋门'],
+    placement: {
+      type: 'abdomen',
+      origin: 'umbilicus',
+      direction: 'below',
+      offsetCun: 2,
+      lateralCun: 2,
+    },
   },
   {
     code: 'ST28',
     nameZh: '水道',
     nameTraditional: '水道',
     pinyin: 'Shuǐdào',
+    placement: {
+      type: 'abdomen',
+      origin: 'umbilicus',
+      direction: 'below',
+      offsetCun: 3,
+      lateralCun: 2,
+    },
   },
   {
     code: 'ST29',
@@ -190,6 +320,13 @@ export const ST_POINTS = [
     nameTraditional: '歸來',
     pinyin: 'Guīlái',
     aliases: ['溪穴'],
+    placement: {
+      type: 'abdomen',
+      origin: 'umbilicus',
+      direction: 'below',
+      offsetCun: 4,
+      lateralCun: 2,
+    },
   },
   {
     code: 'ST30',
@@ -198,12 +335,18 @@ export const ST_POINTS = [
     pinyin: 'Qìchōng',
     aliases: ['气街'],
     intersectingMeridianIds: ['ST', 'chong'],
+    placement: { type: 'abdomen', origin: 'pubicSymphysisSuperiorBorder', lateralCun: 2 },
   },
   {
     code: 'ST31',
     nameZh: '髀关',
     nameTraditional: '髀關',
     pinyin: 'Bìguān',
+    placement: {
+      type: 'segment',
+      line: 'thighAnterolateral',
+      origin: 'pubicSymphysisInferiorBorder',
+    },
   },
   {
     code: 'ST32',
@@ -212,6 +355,13 @@ export const ST_POINTS = [
     traditionalVariants: ['伏兎'],
     pinyin: 'Fútù',
     aliases: ['外勾'],
+    placement: {
+      type: 'segment',
+      line: 'thighAnterolateral',
+      origin: 'patellaBase',
+      direction: 'above',
+      offsetCun: 6,
+    },
   },
   {
     code: 'ST33',
@@ -219,6 +369,13 @@ export const ST_POINTS = [
     nameTraditional: '陰市',
     pinyin: 'Yīnshì',
     aliases: ['阴鼎'],
+    placement: {
+      type: 'segment',
+      line: 'thighAnterolateral',
+      origin: 'patellaBase',
+      direction: 'above',
+      offsetCun: 3,
+    },
   },
   {
     code: 'ST34',
@@ -226,12 +383,25 @@ export const ST_POINTS = [
     nameTraditional: '梁丘',
     pinyin: 'Liángqiū',
     categories: [{ type: 'cleft', meridianId: 'ST' }],
+    placement: {
+      type: 'segment',
+      line: 'thighAnterolateral',
+      origin: 'patellaBase',
+      direction: 'above',
+      offsetCun: 2,
+    },
   },
   {
     code: 'ST35',
     nameZh: '犊鼻',
     nameTraditional: '犢鼻',
     pinyin: 'Dúbí',
+    placement: {
+      type: 'adjacent',
+      landmark: 'patellaApex',
+      aspect: 'anterior',
+      offsetMm: { lateral: 21, inferior: 3 },
+    },
   },
   {
     code: 'ST36',
@@ -244,6 +414,13 @@ export const ST_POINTS = [
       { type: 'lowerSea', meridianId: 'ST' },
     ],
     fiveElement: 'earth',
+    placement: {
+      type: 'segment',
+      line: 'tibialisAnterior',
+      origin: 'ST35',
+      direction: 'below',
+      offsetCun: 3,
+    },
   },
   {
     code: 'ST37',
@@ -252,12 +429,26 @@ export const ST_POINTS = [
     pinyin: 'Shàngjùxū',
     aliases: ['巨虚上廉', '上廉'],
     categories: [{ type: 'lowerSea', meridianId: 'LI' }],
+    placement: {
+      type: 'segment',
+      line: 'tibialisAnterior',
+      origin: 'ST35',
+      direction: 'below',
+      offsetCun: 6,
+    },
   },
   {
     code: 'ST38',
     nameZh: '条口',
     nameTraditional: '條口',
     pinyin: 'Tiáokǒu',
+    placement: {
+      type: 'segment',
+      line: 'tibialisAnterior',
+      origin: 'ST35',
+      direction: 'below',
+      offsetCun: 8,
+    },
   },
   {
     code: 'ST39',
@@ -266,6 +457,13 @@ export const ST_POINTS = [
     pinyin: 'Xiàjùxū',
     aliases: ['巨虚下廉', '下廉'],
     categories: [{ type: 'lowerSea', meridianId: 'SI' }],
+    placement: {
+      type: 'segment',
+      line: 'tibialisAnterior',
+      origin: 'ST35',
+      direction: 'below',
+      offsetCun: 9,
+    },
   },
   {
     code: 'ST40',
@@ -273,6 +471,13 @@ export const ST_POINTS = [
     nameTraditional: '豐隆',
     pinyin: 'Fēnglóng',
     categories: [{ type: 'connecting', meridianId: 'ST' }],
+    placement: {
+      type: 'segment',
+      line: 'tibialisAnteriorLateralBorder',
+      origin: 'lateralMalleolus',
+      direction: 'above',
+      offsetCun: 8,
+    },
   },
   {
     code: 'ST41',
@@ -282,6 +487,7 @@ export const ST_POINTS = [
     pinyin: 'Jiěxī',
     categories: [{ type: 'river', meridianId: 'ST' }],
     fiveElement: 'fire',
+    placement: { type: 'landmark', landmark: 'ankleJointAnteriorCentre' },
   },
   {
     code: 'ST42',
@@ -290,6 +496,12 @@ export const ST_POINTS = [
     pinyin: 'Chōngyáng',
     aliases: ['会原'],
     categories: [{ type: 'source', meridianId: 'ST' }],
+    placement: {
+      type: 'adjacent',
+      landmark: 'metatarsal2Base',
+      aspect: 'superior',
+      offsetMm: { posterior: 4 },
+    },
   },
   {
     code: 'ST43',
@@ -298,6 +510,12 @@ export const ST_POINTS = [
     pinyin: 'Xiàngǔ',
     categories: [{ type: 'stream', meridianId: 'ST' }],
     fiveElement: 'wood',
+    placement: {
+      type: 'adjacent',
+      landmark: 'mtpJoint2',
+      aspect: 'superior',
+      offsetMm: { posterior: 12, lateral: 8 },
+    },
   },
   {
     code: 'ST44',
@@ -307,6 +525,12 @@ export const ST_POINTS = [
     pinyin: 'Nèitíng',
     categories: [{ type: 'spring', meridianId: 'ST' }],
     fiveElement: 'water',
+    placement: {
+      type: 'adjacent',
+      landmark: 'webMarginOfToes2And3',
+      aspect: 'superior',
+      offsetMm: { posterior: 4 },
+    },
   },
   {
     code: 'ST45',
@@ -315,5 +539,6 @@ export const ST_POINTS = [
     pinyin: 'Lìduì',
     categories: [{ type: 'well', meridianId: 'ST' }],
     fiveElement: 'metal',
+    placement: { type: 'nail', digit: 'secondToe', side: 'lateral', offsetCun: 0.1 },
   },
 ];

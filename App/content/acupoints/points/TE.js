@@ -6,6 +6,7 @@ export const TE_POINTS = [
     pinyin: 'Guānchōng',
     categories: [{ type: 'well', meridianId: 'TE' }],
     fiveElement: 'metal',
+    placement: { type: 'nail', digit: 'ringFinger', side: 'ulnar', offsetCun: 0.1 },
   },
   {
     code: 'TE2',
@@ -14,6 +15,12 @@ export const TE_POINTS = [
     pinyin: 'Yèmén',
     categories: [{ type: 'spring', meridianId: 'TE' }],
     fiveElement: 'water',
+    placement: {
+      type: 'adjacent',
+      landmark: 'webMarginOfFingers4And5',
+      aspect: 'posterior',
+      offsetMm: { proximal: 4, radial: 1 },
+    },
   },
   {
     code: 'TE3',
@@ -22,6 +29,12 @@ export const TE_POINTS = [
     pinyin: 'Zhōngzhǔ',
     categories: [{ type: 'stream', meridianId: 'TE' }],
     fiveElement: 'wood',
+    placement: {
+      type: 'adjacent',
+      landmark: 'mcpJoint4DorsalSide',
+      aspect: 'posterior',
+      offsetMm: { proximal: 15, ulnar: 7 },
+    },
   },
   {
     code: 'TE4',
@@ -30,6 +43,12 @@ export const TE_POINTS = [
     pinyin: 'Yángchí',
     aliases: ['别阳'],
     categories: [{ type: 'source', meridianId: 'TE' }],
+    placement: {
+      type: 'adjacent',
+      landmark: 'dorsalWristCrease',
+      aspect: 'posterior',
+      offsetMm: { ulnar: 5 },
+    },
   },
   {
     code: 'TE5',
@@ -40,6 +59,13 @@ export const TE_POINTS = [
       { type: 'connecting', meridianId: 'TE' },
       { type: 'confluent', meridianId: 'yangwei' },
     ],
+    placement: {
+      type: 'segment',
+      line: 'forearmDorsalMidline',
+      origin: 'dorsalWristCrease',
+      direction: 'above',
+      offsetCun: 2,
+    },
   },
   {
     code: 'TE6',
@@ -49,6 +75,13 @@ export const TE_POINTS = [
     aliases: ['飞虎'],
     categories: [{ type: 'river', meridianId: 'TE' }],
     fiveElement: 'fire',
+    placement: {
+      type: 'segment',
+      line: 'forearmDorsalMidline',
+      origin: 'dorsalWristCrease',
+      direction: 'above',
+      offsetCun: 3,
+    },
   },
   {
     code: 'TE7',
@@ -56,6 +89,13 @@ export const TE_POINTS = [
     nameTraditional: '會宗',
     pinyin: 'Huìzōng',
     categories: [{ type: 'cleft', meridianId: 'TE' }],
+    placement: {
+      type: 'segment',
+      line: 'ulnaRadialBorder',
+      origin: 'dorsalWristCrease',
+      direction: 'above',
+      offsetCun: 3,
+    },
   },
   {
     code: 'TE8',
@@ -63,12 +103,26 @@ export const TE_POINTS = [
     nameTraditional: '三陽絡',
     pinyin: 'Sānyángluò',
     aliases: ['过门', '通门'],
+    placement: {
+      type: 'segment',
+      line: 'forearmDorsalMidline',
+      origin: 'dorsalWristCrease',
+      direction: 'above',
+      offsetCun: 4,
+    },
   },
   {
     code: 'TE9',
     nameZh: '四渎',
     nameTraditional: '四瀆',
     pinyin: 'Sìdú',
+    placement: {
+      type: 'segment',
+      line: 'forearmDorsalMidline',
+      origin: 'olecranon',
+      direction: 'below',
+      offsetCun: 5,
+    },
   },
   {
     code: 'TE10',
@@ -77,6 +131,13 @@ export const TE_POINTS = [
     pinyin: 'Tiānjǐng',
     categories: [{ type: 'sea', meridianId: 'TE' }],
     fiveElement: 'earth',
+    placement: {
+      type: 'segment',
+      line: 'upperArmPosterior',
+      origin: 'olecranon',
+      direction: 'above',
+      offsetCun: 1,
+    },
   },
   {
     code: 'TE11',
@@ -86,12 +147,26 @@ export const TE_POINTS = [
     pinyin: 'Qīnglíngyuān',
     pinyinVariants: ['Qīnglěngyuān'],
     aliases: ['清冷渊'],
+    placement: {
+      type: 'segment',
+      line: 'upperArmPosterior',
+      origin: 'olecranon',
+      direction: 'above',
+      offsetCun: 2,
+    },
   },
   {
     code: 'TE12',
     nameZh: '消泺',
     nameTraditional: '消濼',
     pinyin: 'Xiāoluò',
+    placement: {
+      type: 'segment',
+      line: 'upperArmPosterior',
+      origin: 'olecranon',
+      direction: 'above',
+      offsetCun: 5,
+    },
   },
   {
     code: 'TE13',
@@ -99,12 +174,25 @@ export const TE_POINTS = [
     nameTraditional: '臑會',
     pinyin: 'Nàohuì',
     aliases: ['臑髎'],
+    placement: {
+      type: 'segment',
+      line: 'upperArmPosterior',
+      origin: 'acromialAngle',
+      direction: 'below',
+      offsetCun: 3,
+    },
   },
   {
     code: 'TE14',
     nameZh: '肩髎',
     nameTraditional: '肩髎',
     pinyin: 'Jiānliáo',
+    placement: {
+      type: 'adjacent',
+      landmark: 'acromialAngle',
+      aspect: 'superior',
+      offsetMm: { lateral: 14, posterior: 3 },
+    },
   },
   {
     code: 'TE15',
@@ -112,12 +200,19 @@ export const TE_POINTS = [
     nameTraditional: '天髎',
     pinyin: 'Tiānliáo',
     intersectingMeridianIds: ['TE', 'yangwei'],
+    placement: { type: 'between', from: 'GB21', to: 'SI13', fraction: 1 / 2 },
   },
   {
     code: 'TE16',
     nameZh: '天牖',
     nameTraditional: '天牖',
     pinyin: 'Tiānyǒu',
+    placement: {
+      type: 'intersection',
+      verticalWith: 'sternocleidomastoidUpperPosteriorBorder',
+      levelWith: 'mandibularAngle',
+      aspect: 'lateral',
+    },
   },
   {
     code: 'TE17',
@@ -125,6 +220,12 @@ export const TE_POINTS = [
     nameTraditional: '翳風',
     pinyin: 'Yìfēng',
     intersectingMeridianIds: ['TE', 'GB'],
+    placement: {
+      type: 'adjacent',
+      landmark: 'mastoidProcess',
+      aspect: 'lateral',
+      offsetMm: { anterior: 10, inferior: 1 },
+    },
   },
   {
     code: 'TE18',
@@ -132,6 +233,14 @@ export const TE_POINTS = [
     nameTraditional: '瘈脈',
     pinyin: 'Chìmài',
     aliases: ['资脉'],
+    placement: {
+      type: 'between',
+      from: 'TE17',
+      to: 'TE20',
+      fraction: 1 / 3,
+      via: 'helixCurve',
+      aspect: 'lateral',
+    },
   },
   {
     code: 'TE19',
@@ -139,6 +248,14 @@ export const TE_POINTS = [
     nameTraditional: '顱息',
     pinyin: 'Lúxī',
     aliases: ['颅囟'],
+    placement: {
+      type: 'between',
+      from: 'TE17',
+      to: 'TE20',
+      fraction: 2 / 3,
+      via: 'helixCurve',
+      aspect: 'lateral',
+    },
   },
   {
     code: 'TE20',
@@ -146,12 +263,19 @@ export const TE_POINTS = [
     nameTraditional: '角孫',
     pinyin: 'Jiǎosūn',
     intersectingMeridianIds: ['LI', 'TE', 'GB'],
+    placement: { type: 'landmark', landmark: 'temporalHairline' },
   },
   {
     code: 'TE21',
     nameZh: '耳门',
     nameTraditional: '耳門',
     pinyin: 'Ěrmén',
+    placement: {
+      type: 'adjacent',
+      landmark: 'supratragicNotch',
+      aspect: 'lateral',
+      offsetMm: { anterior: 5 },
+    },
   },
   {
     code: 'TE22',
@@ -160,6 +284,12 @@ export const TE_POINTS = [
     pinyin: 'Ěrhéliáo',
     aliases: ['和髎'],
     intersectingMeridianIds: ['SI', 'TE', 'GB'],
+    placement: {
+      type: 'adjacent',
+      landmark: 'auricularRoot',
+      aspect: 'lateral',
+      offsetMm: { anterior: 6 },
+    },
   },
   {
     code: 'TE23',
@@ -167,5 +297,6 @@ export const TE_POINTS = [
     nameTraditional: '絲竹空',
     pinyin: 'Sīzhúkōng',
     aliases: ['巨髎', '目髎'],
+    placement: { type: 'landmark', landmark: 'eyebrowLateralEnd' },
   },
 ];

@@ -1,0 +1,78 @@
+export const FOOT_LANDMARKS = {
+  medialMalleolus: { vertexIndex: 52306, en: 'Prominence of the medial malleolus', zh: '内踝尖' },
+  lateralMalleolus: { vertexIndex: 11444, en: 'Prominence of the lateral malleolus', zh: '外踝尖' },
+  calcanealTendon: { vertexIndex: 52088, en: 'Calcaneal tendon', zh: '跟腱' },
+  ankleJointAnteriorCentre: {
+    vertexIndex: 51912,
+    en: 'Centre of the front of the ankle joint',
+    zh: '踝关节前面中央',
+  },
+  navicularTuberosity: { vertexIndex: 52168, en: 'Tuberosity of the navicular', zh: '舟骨粗隆' },
+  calcaneusLateralSide: { vertexIndex: 12934, en: 'Lateral side of the calcaneus', zh: '跟骨外侧' },
+  heel: { vertexIndex: 12815, en: 'Back of the heel', zh: '足跟' },
+  metatarsal1Base: { vertexIndex: 25728, en: 'Base of the 1st metatarsal', zh: '第1跖骨底' },
+  metatarsal2Base: { vertexIndex: 52315, en: 'Base of the 2nd metatarsal', zh: '第2跖骨底' },
+  metatarsal5Tuberosity: {
+    vertexIndex: 52021,
+    en: 'Tuberosity of the 5th metatarsal',
+    zh: '第5跖骨粗隆',
+  },
+  metatarsal1And2BaseJunction: {
+    vertexIndex: 25923,
+    en: 'Junction of the 1st and 2nd metatarsal bases',
+    zh: '第1、2跖骨底结合部',
+  },
+  metatarsal4And5BaseJunction: {
+    vertexIndex: 12807,
+    en: 'Junction of the 4th and 5th metatarsal bases',
+    zh: '第4、5跖骨底结合部',
+  },
+  mtpJoint1: { vertexIndex: 52927, en: '1st metatarsophalangeal joint', zh: '第1跖趾关节' },
+  mtpJoint2: { vertexIndex: 26332, en: '2nd metatarsophalangeal joint', zh: '第2跖趾关节' },
+  mtpJoint4: { vertexIndex: 26338, en: '4th metatarsophalangeal joint', zh: '第4跖趾关节' },
+  mtpJoint5: { vertexIndex: 26541, en: '5th metatarsophalangeal joint', zh: '第5跖趾关节' },
+  webMarginOfToes1And2: {
+    vertexIndex: 12395,
+    en: 'Web between the 1st and 2nd toes',
+    zh: '第1、2趾间趾蹼缘',
+  },
+  webMarginOfToes2And3: {
+    vertexIndex: 26098,
+    en: 'Web between the 2nd and 3rd toes',
+    zh: '第2、3趾间趾蹼缘',
+  },
+  webMarginOfToes4And5: {
+    vertexIndex: 52237,
+    en: 'Web between the 4th and 5th toes',
+    zh: '第4、5趾间趾蹼缘',
+  },
+  greatToeNail: { vertexIndex: 12776, en: 'Great toenail', zh: '大趾甲' },
+  greatToeNailMedialCorner: {
+    vertexIndex: 11521,
+    en: 'Medial corner of the great toenail',
+    zh: '大趾内侧趾甲根角',
+  },
+  greatToeNailLateralCorner: {
+    vertexIndex: 11527,
+    en: 'Lateral corner of the great toenail',
+    zh: '大趾外侧趾甲根角',
+  },
+  secondToeNail: { vertexIndex: 51833, en: '2nd toenail', zh: '第2趾甲' },
+  secondToeNailLateralCorner: {
+    vertexIndex: 49726,
+    en: 'Lateral corner of the 2nd toenail',
+    zh: '第2趾外侧趾甲根角',
+  },
+  fourthToeNail: { vertexIndex: 13126, en: '4th toenail', zh: '第4趾甲' },
+  fourthToeNailLateralCorner: {
+    vertexIndex: 51622,
+    en: 'Lateral corner of the 4th toenail',
+    zh: '第4趾外侧趾甲根角',
+  },
+  littleToeNail: { vertexIndex: 13274, en: 'Little toenail', zh: '小趾甲' },
+  littleToeNailLateralCorner: {
+    vertexIndex: 53011,
+    en: 'Lateral corner of the little toenail',
+    zh: '小趾外侧趾甲根角',
+  },
+};

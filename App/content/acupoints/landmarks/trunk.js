@@ -1,0 +1,60 @@
+export const TRUNK_LANDMARKS = {
+  nippleCentre: { vertexIndex: 8462, en: 'Nipple', zh: '乳头' },
+  umbilicus: { vertexIndex: 4121, en: 'Centre of the umbilicus', zh: '脐中' },
+  axillaryFossaCentre: { vertexIndex: 21313, en: 'Centre of the axillary fossa', zh: '腋窝中央' },
+  midaxillaryLine: { vertexIndex: 8111, en: 'Midaxillary line', zh: '腋中线' },
+  rib11FreeEnd: { vertexIndex: 48020, en: 'Free end of the 11th rib', zh: '第11肋游离端' },
+  rib12FreeEnd: { vertexIndex: 48032, en: 'Free end of the 12th rib', zh: '第12肋游离端' },
+  anteriorSuperiorIliacSpine: {
+    vertexIndex: 48635,
+    en: 'Anterior superior iliac spine',
+    zh: '髂前上棘',
+  },
+  iliacSpineMedialBorder: {
+    vertexIndex: 10952,
+    en: 'Medial to the anterior superior iliac spine',
+    zh: '髂前上棘内侧',
+  },
+  femoralArteryLateralBorder: {
+    vertexIndex: 48660,
+    en: 'Lateral to the femoral artery',
+    zh: '股动脉外侧',
+  },
+  greaterTrochanter: {
+    vertexIndex: 48552,
+    en: 'Prominence of the greater trochanter',
+    zh: '股骨大转子最凸点',
+  },
+  anus: { vertexIndex: 35178, en: 'Anus', zh: '肛门' },
+  scrotumPosteriorBorder: {
+    vertexIndex: 6431,
+    en: 'Posterior border of the scrotum',
+    zh: '阴囊根部',
+  },
+  spinousProcessC7: { vertexIndex: 29595, en: 'Spinous process of C7', zh: '第7颈椎棘突' },
+  spinousProcessT2: { vertexIndex: 1539, en: 'Spinous process of T2', zh: '第2胸椎棘突' },
+  scapulaMedialBorder: {
+    vertexIndex: 8257,
+    en: 'Medial border of the scapula',
+    zh: '肩胛骨内侧缘',
+  },
+  scapulaInferiorAngle: { vertexIndex: 21251, en: 'Inferior angle of the scapula', zh: '肩胛下角' },
+  scapularSpineMidpoint: {
+    vertexIndex: 8243,
+    en: 'Midpoint of the scapular spine',
+    zh: '肩胛冈中点',
+  },
+  scapularSpineInferiorBorder: {
+    vertexIndex: 48717,
+    en: 'Inferior border of the scapular spine',
+    zh: '肩胛冈下缘',
+  },
+  clavicleAcromialEnd: { vertexIndex: 43030, en: 'Acromial end of the clavicle', zh: '锁骨肩峰端' },
+  acromionLateralEnd: { vertexIndex: 8235, en: 'Lateral end of the acromion', zh: '肩峰最外侧点' },
+  acromionAnteriorEnd: {
+    vertexIndex: 21281,
+    en: 'Anterior end of the lateral border of the acromion',
+    zh: '肩峰外侧缘前端',
+  },
+  acromialAngle: { vertexIndex: 21285, en: 'Acromial angle', zh: '肩峰角' },
+};
