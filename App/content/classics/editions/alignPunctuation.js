@@ -44,6 +44,7 @@ function alignLetters(letters, guideLetters) {
   return counterparts;
 }
 
+/** A gap between items becomes a paragraph break, unless it falls in a list or after a note. */
 function insertMarks(paragraph, counterparts) {
   let letterIndex = 0;
   return Array.from(paragraph, (character) =>
@@ -52,7 +53,8 @@ function insertMarks(paragraph, counterparts) {
       : character,
   )
     .join('')
-    .replace(/([。，、：；？！）])\u3000+/g, '$1');
+    .replace(/(?<=[、）])\u3000+/g, '')
+    .replace(/\u3000+/g, '\n');
 }
 
 /**

@@ -1,0 +1,2 @@
+export { BestExcerpt } from './BestExcerpt';
+export { ClassicsTab } from './ClassicsTab';
