@@ -1,0 +1,4 @@
+export { METHOD_IDS } from './calculateHour';
+export { calculateDaySchedule, calculateTiming, getNextNajiaInstant } from './calculateTiming';
+export { CITIES, searchCities } from './cities';
+export { getStandardMeridian, isLongitudePlausible } from './longitude';
