@@ -1,0 +1,2 @@
+export { CompactField } from './CompactField';
+export { DateField } from './DateField';
