@@ -2,6 +2,8 @@ import { Sphere, Vector3 } from 'three';
 
 const START_SEARCH_RADIUS_METRES = 0.012;
 const BISECTION_STEP_COUNT = 20;
+/** Just above zero, so that rounding puts all midline vertices on one side of a midline contour. */
+const CONTOUR_LEVEL = 1e-9;
 
 // A half-edge is an offset into the index buffer: it runs from that corner to the next one.
 function getNextHalfEdge(halfEdge) {
@@ -20,7 +22,7 @@ function findTwinHalfEdges(index, vertexCount) {
 }
 
 /** Adds the connectivity that `walkContour` needs to a closed mesh and its BVH. */
-export function createSkin({ geometry, bvh }) {
+export function createConnectedSkin({ geometry, bvh }) {
   const { position, normal } = geometry.attributes;
   const index = geometry.index.array;
   return { position, normal, index, bvh, twins: findTwinHalfEdges(index, position.count) };
@@ -38,7 +40,7 @@ function findExitHalfEdge(skin, field, triangleIndex) {
     .map((corner) => triangleIndex * 3 + corner)
     .find((halfEdge) => {
       const [from, to] = readEdgeVectors(skin, skin.position, halfEdge);
-      return field(from) <= 0 && field(to) > 0;
+      return field(from) <= CONTOUR_LEVEL && field(to) > CONTOUR_LEVEL;
     });
 }
 
@@ -48,7 +50,7 @@ function locateCrossing(skin, field, halfEdge) {
   let [lower, upper] = [0, 1];
   for (let step = 0; step < BISECTION_STEP_COUNT; step++) {
     const middle = (lower + upper) / 2;
-    if (field(position.lerpVectors(from, to, middle)) > 0) upper = middle;
+    if (field(position.lerpVectors(from, to, middle)) > CONTOUR_LEVEL) upper = middle;
     else lower = middle;
   }
   const [fromNormal, toNormal] = readEdgeVectors(skin, skin.normal, halfEdge);

@@ -11,7 +11,7 @@ const GRADIENT_STEP_METRES = 1e-5;
 const MAX_CORRECTION_METRES = 0.002;
 const AXES = [new Vector3(1, 0, 0), new Vector3(0, 1, 0), new Vector3(0, 0, 1)];
 
-export function measureDistanceToSegment(position, from, to) {
+function measureDistanceToSegment(position, from, to) {
   if (from.equals(to)) return position.distanceTo(from);
   return new Line3(from, to)
     .closestPointToPoint(position, true, new Vector3())
@@ -96,4 +96,11 @@ export function solvePath(skin, knots) {
     sampleSpan(traceSpan(skin, span), span.field),
   );
   return [knots[0], ...samples].map(({ position, normal }) => ({ position, normal }));
+}
+
+/** Returns the knot for a `location` of placements.json or landmarks.json. */
+export function createKnot(name, location) {
+  if (!location) throw new RangeError(`"${name}" is neither a point code nor a landmark`);
+  const { position, normal } = location;
+  return { name, position: new Vector3(...position), normal: new Vector3(...normal) };
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { IcosahedronGeometry, MathUtils, Vector3 } from 'three';
 import { mergeGeometries, mergeVertices } from 'three/examples/jsm/utils/BufferGeometryUtils.js';
 import { MeshBVH } from 'three-mesh-bvh';
-import { createSkin } from './skinContour.js';
+import { createConnectedSkin } from './skinContour.js';
 import { solvePath } from './solvePath.js';
 
 const RADIUS_METRES = 0.1;
@@ -11,7 +11,7 @@ const SECOND_SPHERE_OFFSET = new Vector3(0, 0.3, 0);
 function createTwoSpheres() {
   const sphere = mergeVertices(new IcosahedronGeometry(RADIUS_METRES, 24).deleteAttribute('uv'));
   const geometry = mergeGeometries([sphere, sphere.clone().translate(...SECOND_SPHERE_OFFSET)]);
-  return createSkin({ geometry, bvh: new MeshBVH(geometry, { indirect: true }) });
+  return createConnectedSkin({ geometry, bvh: new MeshBVH(geometry, { indirect: true }) });
 }
 
 const skin = createTwoSpheres();

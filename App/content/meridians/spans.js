@@ -10,7 +10,7 @@ const BULGE_RATIO = 4 / 27;
 const TURN_WEIGHT_BIAS_RADIANS = 0.1;
 const MIDLINE_TOLERANCE_METRES = 1e-4;
 
-function isOnMidline({ position }) {
+export function isOnMidline({ position }) {
   return Math.abs(position.x) < MIDLINE_TOLERANCE_METRES;
 }
 
