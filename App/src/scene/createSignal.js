@@ -1,0 +1,15 @@
+/** A list of listeners. `subscribe(listener)` returns the function that removes it. */
+export function createSignal() {
+  const listeners = new Set();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emit(value) {
+      listeners.forEach((listener) => listener(value));
+    },
+  };
+}

@@ -1,0 +1,2 @@
+export { AtlasScene } from './AtlasScene';
+export { createViewportController } from './createViewportController';

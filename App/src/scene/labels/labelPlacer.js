@@ -1,0 +1,130 @@
+import { MathUtils } from 'three';
+import { projectPosition } from '../camera/view';
+import { createOccupancyGrid } from './occupancyGrid';
+
+const EDGE_MARGIN_DP = 4;
+const BODY_MARGIN_DP = 12;
+const LEADER_STUB_DP = 12;
+const VERTICAL_OFFSET_COST = 1.1;
+
+/** Where to look for room. Row offsets are in label heights, and the rest in dp. */
+const OFF_BODY_SEARCH = { gap: 26, maxShift: 130, rowOffsets: [0, -1.3, 1.3, -2.5, 2.5] };
+const ON_SKIN_SEARCH = { gap: 14, maxShift: 18, rowOffsets: [0, -0.9, 0.9] };
+const EXTENDED_SEARCH = { gap: 22, maxShift: 120, rowOffsets: [0, -1.3, 1.3, -2.5, 2.5, -4, 4] };
+const STACKED_ROW_OFFSETS = [-1.5, 1.5, -3, 3, -4.5, 4.5];
+
+function getTurn(a, b, c) {
+  return (b.x - a.x) * (c.y - a.y) - (b.y - a.y) * (c.x - a.x);
+}
+
+function doSegmentsCross([a, b], [c, d]) {
+  return getTurn(a, b, c) * getTurn(a, b, d) < 0 && getTurn(c, d, a) * getTurn(c, d, b) < 0;
+}
+
+/** Returns the leader line through `points`, starting at the edge of the anchor's marker. */
+function createLeader({ x, y, radius }, ...points) {
+  const fraction = radius / Math.hypot(points[0].x - x, points[0].y - y);
+  return [{ x: x + (points[0].x - x) * fraction, y: y + (points[0].y - y) * fraction }, ...points];
+}
+
+function listSidePlacements(grid, { anchor, width, height }, { gap, maxShift, rowOffsets }) {
+  const placements = [];
+  for (const rowOffset of rowOffsets) {
+    const centerY = anchor.y + rowOffset * height;
+    const y = centerY - height / 2;
+    for (const direction of [1, -1]) {
+      const startX = anchor.x + direction * (anchor.radius + gap) - (direction < 0 ? width : 0);
+      const x = grid.slideRect({ x: startX, y, width, height }, direction, maxShift);
+      if (x === null) continue;
+      const edgeX = direction < 0 ? x + width : x;
+      const elbowX = edgeX - direction * Math.min(LEADER_STUB_DP, gap / 3);
+      placements.push({
+        rect: { x, y, width, height },
+        direction,
+        leader: createLeader(anchor, { x: elbowX, y: centerY }, { x: edgeX, y: centerY }),
+        cost: Math.abs(edgeX - anchor.x) + VERTICAL_OFFSET_COST * Math.abs(centerY - anchor.y),
+      });
+    }
+  }
+  return placements.sort((a, b) => a.cost - b.cost);
+}
+
+/** For a label too wide to stand beside its anchor: above or below it. */
+function findStackedPlacement(grid, bounds, { anchor, width, height }) {
+  const maxX = bounds.x + bounds.width - width - LEADER_STUB_DP;
+  const startX = Math.max(Math.min(anchor.x - width / 2, maxX), bounds.x);
+  for (const rowOffset of STACKED_ROW_OFFSETS) {
+    const y = anchor.y + (rowOffset - 0.5) * height;
+    const x = grid.slideRect({ x: startX, y, width, height }, 1, width);
+    if (x === null) continue;
+    const end = {
+      x: MathUtils.clamp(anchor.x, x + height / 2, x + width - height / 2),
+      y: rowOffset < 0 ? y + height : y,
+    };
+    return { rect: { x, y, width, height }, direction: 0, leader: createLeader(anchor, end) };
+  }
+  return null;
+}
+
+/**
+ * Finds room for one label after another. A request is `{ anchor: { x, y, radius }, width, height }`
+ * and a placement is `{ rect, direction, leader, isOverSkin }`; placements never overlap.
+ * `markerAnchors` and the rectangles in `obstacles` are kept uncovered.
+ */
+export function createLabelPlacer(view, spheres, markerAnchors, obstacles) {
+  const bounds = {
+    x: view.rect.x + EDGE_MARGIN_DP,
+    y: view.rect.y + EDGE_MARGIN_DP,
+    width: view.rect.width - 2 * EDGE_MARGIN_DP,
+    height: view.rect.height - 2 * EDGE_MARGIN_DP,
+  };
+  // Every grid holds the labels and obstacles. The first two add the body and the markers.
+  const grids = Array.from({ length: 3 }, () => createOccupancyGrid(bounds));
+  const [offBodyGrid, onSkinGrid, labelGrid] = grids;
+  const leaders = [];
+
+  for (const { center, radius } of spheres) {
+    const { x, y, depth } = projectPosition(view, center);
+    offBodyGrid.addCircle(x, y, (radius * view.focalLengthDp) / depth + BODY_MARGIN_DP);
+  }
+  for (const { x, y, radius } of markerAnchors) onSkinGrid.addCircle(x, y, radius);
+  for (const rect of obstacles) grids.forEach((grid) => grid.addRect(rect));
+
+  function hasClearLeader({ leader }) {
+    return (
+      !leaders.some((other) => doSegmentsCross(leader, other)) &&
+      labelGrid.isSegmentFree(leader[0], leader[1])
+    );
+  }
+
+  function occupy(placement, isOverSkin) {
+    if (!placement) return null;
+    const { rect, direction, leader } = placement;
+    grids.forEach((grid) => grid.addRect(rect));
+    offBodyGrid.addSegment(leader[0], leader[1]);
+    onSkinGrid.addSegment(leader[0], leader[1]);
+    leaders.push(leader);
+    return { rect, direction, leader, isOverSkin };
+  }
+
+  function placeOffBody(request) {
+    const placements = listSidePlacements(offBodyGrid, request, OFF_BODY_SEARCH);
+    return occupy(placements.find(hasClearLeader), false);
+  }
+
+  function placeOnSkin(request, search = ON_SKIN_SEARCH) {
+    return occupy(listSidePlacements(onSkinGrid, request, search).find(hasClearLeader), true);
+  }
+
+  /** Covers markers, and lets leaders cross, if there is no other room. */
+  function placeAnywhere(request) {
+    return (
+      placeOffBody(request) ??
+      placeOnSkin(request, EXTENDED_SEARCH) ??
+      occupy(listSidePlacements(labelGrid, request, EXTENDED_SEARCH)[0], true) ??
+      occupy(findStackedPlacement(labelGrid, bounds, request), true)
+    );
+  }
+
+  return { placeOffBody, placeOnSkin, placeAnywhere };
+}

@@ -1,0 +1,103 @@
+const CELL_SIZE_DP = 6;
+const FREE = 0;
+const OCCUPIED = 1;
+
+/**
+ * A bitmap of the occupied parts of `bounds`, a rectangle in dp. Shapes occupy every cell that they
+ * touch. Rows are typed arrays, so that filling and scanning run natively.
+ */
+export function createOccupancyGrid(bounds) {
+  const columnCount = Math.floor(bounds.width / CELL_SIZE_DP);
+  const rowCount = Math.floor(bounds.height / CELL_SIZE_DP);
+  const rows = Array.from({ length: rowCount }, () => new Uint8Array(columnCount));
+
+  const toColumn = (x) => Math.floor((x - bounds.x) / CELL_SIZE_DP);
+  const toRow = (y) => Math.floor((y - bounds.y) / CELL_SIZE_DP);
+
+  function addRect({ x, y, width, height }) {
+    const startColumn = Math.max(toColumn(x), 0);
+    const endColumn = toColumn(x + width) + 1;
+    if (endColumn <= startColumn) return;
+    const lastRow = Math.min(toRow(y + height), rowCount - 1);
+    for (let row = Math.max(toRow(y), 0); row <= lastRow; row++) {
+      rows[row].fill(OCCUPIED, startColumn, endColumn);
+    }
+  }
+
+  /** Approximates the circle by a wide and a tall rectangle, and a square for a large one. */
+  function addCircle(x, y, radius) {
+    const addCentered = (halfWidth, halfHeight) =>
+      addRect({
+        x: x - halfWidth,
+        y: y - halfHeight,
+        width: 2 * halfWidth,
+        height: 2 * halfHeight,
+      });
+    addCentered(radius * 0.8, radius * 0.8);
+    if (radius < 4 * CELL_SIZE_DP) return;
+    addCentered(radius, radius * 0.4);
+    addCentered(radius * 0.4, radius);
+  }
+
+  /** Calls `visit(row, column)` along a segment until it returns true, and returns whether it did. */
+  function traceSegment(start, end, visit) {
+    const stepCount = Math.ceil(Math.hypot(end.x - start.x, end.y - start.y) / CELL_SIZE_DP) || 1;
+    const stepX = (end.x - start.x) / stepCount;
+    const stepY = (end.y - start.y) / stepCount;
+    for (let step = 0; step <= stepCount; step++) {
+      const row = rows[toRow(start.y + stepY * step)];
+      if (row && visit(row, toColumn(start.x + stepX * step))) return true;
+    }
+    return false;
+  }
+
+  /** Returns the first column from `column` in `direction` that starts a free run, or -1. */
+  function findFreeRun(row, column, runLength, direction) {
+    let start = column;
+    while (start >= 0 && start + runLength <= columnCount) {
+      const blocked = row.indexOf(OCCUPIED, start);
+      if (blocked === -1 || blocked >= start + runLength) return start;
+      start =
+        direction > 0 ? row.indexOf(FREE, blocked) : row.lastIndexOf(FREE, blocked) - runLength + 1;
+    }
+    return -1;
+  }
+
+  return {
+    addRect,
+    addCircle,
+
+    addSegment(start, end) {
+      traceSegment(start, end, (row, column) => {
+        row[column] = OCCUPIED;
+      });
+    },
+
+    isSegmentFree: (start, end) =>
+      !traceSegment(start, end, (row, column) => row[column] === OCCUPIED),
+
+    /**
+     * Slides `rect` right (`direction` 1) or left (-1) until it is free and inside the bounds.
+     * Returns its new `x`, or null if that would take more than `maxShift` dp.
+     */
+    slideRect({ x, y, width, height }, direction, maxShift) {
+      const firstRow = toRow(y);
+      const lastRow = toRow(y + height);
+      if (firstRow < 0 || lastRow >= rowCount) return null;
+      const runLength = Math.floor(width / CELL_SIZE_DP) + 1;
+      const startColumn = toColumn(x);
+
+      let column = startColumn;
+      let row = firstRow;
+      while (row <= lastRow) {
+        const freeColumn = findFreeRun(rows[row], column, runLength, direction);
+        if (freeColumn < 0 || Math.abs(freeColumn - startColumn) * CELL_SIZE_DP > maxShift) {
+          return null;
+        }
+        row = freeColumn === column ? row + 1 : firstRow;
+        column = freeColumn;
+      }
+      return bounds.x + column * CELL_SIZE_DP;
+    },
+  };
+}

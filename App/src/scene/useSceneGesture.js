@@ -1,0 +1,68 @@
+import { useLayoutEffect, useMemo, useRef } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import { createDragHandlers } from './camera/createDragHandlers';
+
+const TAP_SLOP_DP = 8;
+const DRAW_SLOP_DP = 1;
+const DOUBLE_TAP_DELAY_MS = 250;
+const DOUBLE_TAP_SLOP_DP = 32;
+
+function createGesture(controller, model, callbacksRef, isDrawing) {
+  const drag = createDragHandlers(
+    controller.scene.rig,
+    model,
+    () => callbacksRef.current.drawHandlers,
+  );
+  const pan = Gesture.Pan()
+    .withTestId('scene-pan')
+    .runOnJS(true)
+    .averageTouches(true)
+    .minDistance(isDrawing ? DRAW_SLOP_DP : TAP_SLOP_DP)
+    .onTouchesDown(drag.onTouchesDown)
+    .onBegin(drag.onBegin)
+    .onChange(drag.onChange)
+    .onEnd(drag.onEnd)
+    .onFinalize(drag.onFinalize);
+
+  const pinch = Gesture.Pinch()
+    .runOnJS(true)
+    .onChange(({ scaleChange, focalX, focalY }) =>
+      controller.zoomBy(scaleChange, { x: focalX, y: focalY }),
+    );
+
+  const doubleTap = Gesture.Tap()
+    .runOnJS(true)
+    .enabled(!isDrawing)
+    .numberOfTaps(2)
+    .maxDelay(DOUBLE_TAP_DELAY_MS)
+    .maxDistance(DOUBLE_TAP_SLOP_DP)
+    .onStart(() => controller.reset());
+
+  const tap = Gesture.Tap()
+    .withTestId('scene-tap')
+    .runOnJS(true)
+    .enabled(!isDrawing)
+    .maxDistance(TAP_SLOP_DP)
+    .onBegin(({ x, y }) => callbacksRef.current.onPressChange({ x, y }))
+    .onStart(({ x, y }) => callbacksRef.current.onTap({ x, y }))
+    .onFinalize(() => callbacksRef.current.onPressChange(null));
+
+  return Gesture.Race(Gesture.Simultaneous(pan, pinch), Gesture.Exclusive(doubleTap, tap));
+}
+
+/**
+ * Returns the scene's gesture. `callbacks` are `onTap(point)`, `onPressChange(point | null)` and
+ * `drawHandlers`; they may change during a gesture without interrupting it.
+ */
+export function useSceneGesture(controller, model, callbacks) {
+  const callbacksRef = useRef(callbacks);
+  useLayoutEffect(() => {
+    callbacksRef.current = callbacks;
+  });
+
+  const isDrawing = Boolean(callbacks.drawHandlers);
+  return useMemo(
+    () => createGesture(controller, model, callbacksRef, isDrawing),
+    [controller, model, isDrawing],
+  );
+}
