@@ -8,7 +8,9 @@ const TONE_BONUS = 0.5;
 
 const CODE_PATTERN = /^([a-z]+)0*(\d+\+?)$/;
 const NUMBERED_PINYIN_PATTERN = /^(?:[a-z]+[1-5]){2,}$/;
-const POINT_SUFFIX_PATTERN = /(.{2,})(?:穴位?|xue)$/;
+const GENERIC_SUFFIX_PATTERN = /(.{2,})(?:穴位?|xue|channel|meridian)$/;
+/** A run of Chinese characters, a code with an inner space, or a word. */
+const TERM_PATTERN = /[\u3400-\u9fff]+|[a-z]+\s+\d+\+?|[^\s()\u3400-\u9fff]+/gi;
 
 function loadSearchIndex() {
   return require('../../../generated/search-index.json');
@@ -47,7 +49,7 @@ function matchKeys(queryKey) {
 
 /** Matches the records that every term of `query` matches, as in "ST36 足三里". */
 function matchEveryTerm(query) {
-  const terms = query.match(/[\u3400-\u9fff]+|[^\s\u3400-\u9fff]+/g) ?? [];
+  const terms = query.normalize('NFKC').match(TERM_PATTERN) ?? [];
   const [firstMatches = new Map(), ...otherMatches] = terms
     .map(normalizeQuery)
     .filter(Boolean)
@@ -62,8 +64,8 @@ function matchQuery(query) {
   const matches = matchKeys(queryKey);
   if (matches.size > 0) return matches;
   // The suffix is removed only after a miss, because 穴 also ends a name (气穴).
-  if (POINT_SUFFIX_PATTERN.test(queryKey)) {
-    return matchKeys(queryKey.replace(POINT_SUFFIX_PATTERN, '$1'));
+  if (GENERIC_SUFFIX_PATTERN.test(queryKey)) {
+    return matchKeys(queryKey.replace(GENERIC_SUFFIX_PATTERN, '$1'));
   }
   return matchEveryTerm(query);
 }
@@ -86,9 +88,13 @@ export function searchAtlas(query) {
   return [...matchQuery(query)]
     .map(([id, { cost, alias }]) => {
       const point = getPoint(id);
-      if (!point) return { cost, match: { meridian: getMeridian(id) } };
-      const hasSameTones = hasToneMarks && normalizeTonedPinyin(point.pinyin) === tonedQuery;
-      return { cost: hasSameTones ? cost - TONE_BONUS : cost, match: { point, alias } };
+      const meridian = getMeridian(id);
+      const hasSameTones =
+        hasToneMarks && normalizeTonedPinyin((point ?? meridian).pinyin) === tonedQuery;
+      return {
+        cost: hasSameTones ? cost - TONE_BONUS : cost,
+        match: point ? { point, alias } : { meridian },
+      };
     })
     .sort((a, b) => a.cost - b.cost)
     .map(({ match }) => match);

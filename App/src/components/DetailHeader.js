@@ -1,0 +1,55 @@
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { createStyles } from '../theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+/**
+ * The names of a point or meridian. `actions` precede the close button, and `subtitleActions`
+ * follow the subtitle. `record` has `nameZh`, `pinyin` and `nameEn`.
+ */
+export function DetailHeader({ record, code, titleVariant, actions, subtitleActions, onClose }) {
+  const styles = useStyles();
+  const { t } = useTranslation('atlas');
+  return (
+    <View style={styles.header}>
+      <View style={styles.titleRow}>
+        <View
+          role="heading"
+          aria-label={[record.nameZh, code].join(' ').trim()}
+          accessible
+          style={styles.title}
+        >
+          <Text variant={titleVariant}>{record.nameZh}</Text>
+          <Text variant="heading" color="accent">
+            {code}
+          </Text>
+        </View>
+        {actions}
+        <IconButton icon={X} label={t('common:close')} color="textSecondary" onPress={onClose} />
+      </View>
+      <View style={styles.subtitleRow}>
+        <Text color="textSecondary" selectable style={styles.subtitle}>
+          {t('subtitle', { pinyin: record.pinyin, nameEn: record.nameEn })}
+        </Text>
+        {subtitleActions}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  header: { paddingLeft: spacing.xl, paddingRight: spacing.sm },
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start' },
+  title: {
+    flex: 1,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.md,
+  },
+  subtitleRow: { flexDirection: 'row', alignItems: 'center' },
+  subtitle: { flex: 1, paddingRight: spacing.md },
+}));

@@ -1,0 +1,116 @@
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Button, ChipGroup, Divider, Notice, SectionHeader, Text } from '../../components';
+import { ElementChip } from '../../components/ElementChip';
+import { MeridianChip } from '../../components/MeridianChip';
+import { getMeridian, getPointTexts } from '../../domain/atlas';
+import { createStyles } from '../../theme';
+import { BestExcerpt } from '../classics';
+import { CategoryList } from './CategoryList';
+import { LocationSection } from './LocationSection';
+
+function Section({ title, children }) {
+  const styles = useStyles();
+  return (
+    <View role="group" aria-label={title} style={styles.section}>
+      <SectionHeader title={title} />
+      {children}
+    </View>
+  );
+}
+
+/** Lists the point's own meridian first. */
+function CrossingMeridians({ point, onHighlightMeridian }) {
+  const otherIds = point.intersectingMeridianIds.filter((id) => id !== point.meridianId);
+  return (
+    <ChipGroup>
+      {[point.meridianId, ...otherIds].map((id) => (
+        <MeridianChip key={id} meridianId={id} onPress={onHighlightMeridian} />
+      ))}
+    </ChipGroup>
+  );
+}
+
+function listOtherNames({ nameZh, nameTraditional, aliases, otherCodes }) {
+  return [nameTraditional, ...aliases, ...otherCodes].filter((name) => name !== nameZh);
+}
+
+export function OverviewTab({
+  point,
+  onSeeClassics,
+  onHighlightMeridian,
+  onShowOnBody,
+  onSuggestCorrection,
+}) {
+  const styles = useStyles();
+  const { t } = useTranslation('pointDetail');
+  const { location, note, cautions } = getPointTexts(point.code);
+  const meridian = getMeridian(point.meridianId);
+  const otherNames = listOtherNames(point);
+
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <ChipGroup>
+        <MeridianChip
+          meridianId={meridian.id}
+          aria-label={t('atlas:fullName', { nameZh: meridian.nameZh, nameEn: meridian.nameEn })}
+          onPress={onHighlightMeridian}
+        />
+        <ElementChip element={point.fiveElement} />
+      </ChipGroup>
+      <Section title={t('location')}>
+        <LocationSection
+          location={location}
+          note={note}
+          onShowOnBody={onShowOnBody && (() => onShowOnBody(point.code))}
+        />
+      </Section>
+      {cautions.length > 0 && (
+        <Notice
+          tone="warning"
+          title={t('cautionTitle')}
+          message={cautions.map((id) => t(`caution.${id}`)).join(' ')}
+        />
+      )}
+      <Divider />
+      {point.categories.length > 0 && (
+        <Section title={t('categories')}>
+          <CategoryList categories={point.categories} />
+        </Section>
+      )}
+      {point.intersectingMeridianIds.length > 0 && (
+        <Section title={t('crossings')}>
+          <CrossingMeridians point={point} onHighlightMeridian={onHighlightMeridian} />
+        </Section>
+      )}
+      <BestExcerpt pointCode={point.code} onSeeAll={onSeeClassics} />
+      {otherNames.length > 0 && (
+        <Section title={t('otherNames')}>
+          <Text variant="serifSmall" selectable>
+            {otherNames.join(' · ')}
+          </Text>
+        </Section>
+      )}
+      <Text variant="footnote" color="textSecondary">
+        {t('disclaimer')}
+      </Text>
+      <Button
+        icon={MessageSquareText}
+        label={t('suggestCorrection')}
+        variant="text"
+        onPress={() => onSuggestCorrection(point.code)}
+      />
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+  section: { gap: spacing.xs },
+}));

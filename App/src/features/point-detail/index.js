@@ -1,0 +1,2 @@
+export { PointDetail } from './PointDetail';
+export { PointDetailSheet } from './PointDetailSheet';
