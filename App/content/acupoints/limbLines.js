@@ -11,13 +11,14 @@ export const LIMBS = {
 
 /**
  * Lines along the limbs. Each runs `through` points or landmarks, listed distal to proximal, and
- * continues parallel to the axis beyond them. Distances on it use the cun of `scale`.
+ * continues parallel to the axis beyond them. Distances on it use the cun of `scale`. A ruler runs
+ * to the end of that scale, or for `rulerLengthCun` where the line leaves the limb sooner.
  */
 export const LIMB_LINES = {
   bicepsMidline: { scale: 'upperArm', through: ['bicepsTendon', 'bicepsBelly'] },
   bicepsLateralBorder: { scale: 'upperArm', through: ['LU5', 'bicepsLateralBorder'] },
   upperArmLateral: { scale: 'upperArm', through: ['LI11', 'LI15'] },
-  upperArmMedial: { scale: 'upperArm', through: ['HT3', 'HT1'] },
+  upperArmMedial: { scale: 'upperArm', through: ['HT3', 'HT1'], rulerLengthCun: 8 },
   upperArmPosterior: { scale: 'upperArmPosterior', through: ['olecranon', 'acromialAngle'] },
 
   forearmPalmarRadial: { scale: 'forearm', through: ['LU9', 'LU5'] },

@@ -19,14 +19,13 @@ function serializeGuidePoint(skinPoint) {
   return serializeSkinPoint(skinPoint, GUIDE_NORMAL_DECIMALS);
 }
 
-function serializeRuler({ samples, ticks, measuredRange, cun }) {
+function serializeRuler({ samples, ticks, ...measurement }) {
   const serializedSamples = samples.map(serializeGuidePoint);
   return {
     path: serializedSamples.map(({ position }) => position),
     normals: serializedSamples.map(({ normal }) => normal),
     ticks: ticks.map(serializeGuidePoint),
-    measuredRange,
-    cun,
+    ...measurement,
   };
 }
 

@@ -16,5 +16,10 @@ export const SKIN_OUTLINES = {
   eyebrow: ['eyebrowMedialEnd', 'eyebrow', 'eyebrowArch', 'eyebrowLateralEnd'],
   wristCrease: ['flexorCarpiUlnarisTendon', 'palmarWristCrease', 'wristCreaseRadialEnd'],
   cubitalCrease: ['cubitalCreaseMedialEnd', 'cubitalCrease', 'cubitalCreaseLateralEnd'],
-  poplitealCrease: ['semitendinosusTendon', 'poplitealCrease', 'bicepsFemorisTendon'],
+  poplitealCrease: [
+    'poplitealCreaseMedialEnd',
+    'semitendinosusTendon',
+    'poplitealCrease',
+    'bicepsFemorisTendon',
+  ],
 };

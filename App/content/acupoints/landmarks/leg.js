@@ -114,7 +114,7 @@ export const LEG_LANDMARKS = {
     zh: '腓骨与跟腱之间',
   },
   calcanealTendonMedialBorder: {
-    vertexIndex: 11456,
+    vertexIndex: 53325,
     en: 'Anterior border of the calcaneal tendon',
     zh: '跟腱前缘',
   },

@@ -1,19 +1,14 @@
 export const TRUNK_LANDMARKS = {
-  nippleCentre: { vertexIndex: 8462, en: 'Nipple', zh: '乳头' },
+  nippleCentre: { vertexIndex: 21455, en: 'Nipple', zh: '乳头' },
   umbilicus: { vertexIndex: 4121, en: 'Centre of the umbilicus', zh: '脐中' },
-  axillaryFossaCentre: { vertexIndex: 21313, en: 'Centre of the axillary fossa', zh: '腋窝中央' },
+  axillaryFossaCentre: { vertexIndex: 43213, en: 'Centre of the axillary fossa', zh: '腋窝中央' },
   midaxillaryLine: { vertexIndex: 8111, en: 'Midaxillary line', zh: '腋中线' },
   rib11FreeEnd: { vertexIndex: 48020, en: 'Free end of the 11th rib', zh: '第11肋游离端' },
   rib12FreeEnd: { vertexIndex: 48032, en: 'Free end of the 12th rib', zh: '第12肋游离端' },
   anteriorSuperiorIliacSpine: {
-    vertexIndex: 48635,
+    vertexIndex: 24062,
     en: 'Anterior superior iliac spine',
     zh: '髂前上棘',
-  },
-  iliacSpineMedialBorder: {
-    vertexIndex: 10952,
-    en: 'Medial to the anterior superior iliac spine',
-    zh: '髂前上棘内侧',
   },
   femoralArteryLateralBorder: {
     vertexIndex: 48660,
@@ -56,5 +51,5 @@ export const TRUNK_LANDMARKS = {
     en: 'Anterior end of the lateral border of the acromion',
     zh: '肩峰外侧缘前端',
   },
-  acromialAngle: { vertexIndex: 21285, en: 'Acromial angle', zh: '肩峰角' },
+  acromialAngle: { vertexIndex: 43136, en: 'Acromial angle', zh: '肩峰角' },
 };

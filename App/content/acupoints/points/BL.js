@@ -31,7 +31,7 @@ export const BL_POINTS = [
       origin: 'anteriorHairline',
       direction: 'above',
       offsetCun: 0.5,
-      verticalWith: 'eyebrowMedialEnd',
+      verticalWith: 'frontalNotch',
     },
   },
   {

@@ -365,7 +365,8 @@ export const GB_POINTS = [
       origin: 'umbilicus',
       direction: 'below',
       offsetCun: 3,
-      verticalWith: 'iliacSpineMedialBorder',
+      medialTo: 'anteriorSuperiorIliacSpine',
+      medialMm: 6,
     },
   },
   {

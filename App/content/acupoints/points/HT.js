@@ -29,10 +29,10 @@ export const HT_POINTS = [
     categories: [{ type: 'sea', meridianId: 'HT' }],
     fiveElement: 'water',
     placement: {
-      type: 'between',
-      from: 'cubitalCreaseMedialEnd',
-      to: 'medialHumeralEpicondyle',
-      fraction: 1 / 3,
+      type: 'adjacent',
+      landmark: 'medialHumeralEpicondyle',
+      aspect: 'ulnar',
+      offsetMm: { anterior: 26, proximal: 4 },
     },
   },
   {

@@ -147,7 +147,7 @@ export const KI_POINTS = [
       type: 'adjacent',
       landmark: 'semitendinosusTendon',
       aspect: 'posterior',
-      offsetMm: { lateral: 7 },
+      offsetMm: { lateral: 5 },
     },
   },
   {

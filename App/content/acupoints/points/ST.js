@@ -18,7 +18,12 @@ export const ST_POINTS = [
     nameZh: '四白',
     nameTraditional: '四白',
     pinyin: 'Sìbái',
-    placement: { type: 'landmark', landmark: 'infraorbitalForamen' },
+    placement: {
+      type: 'intersection',
+      verticalWith: 'pupilLine',
+      levelWith: 'infraorbitalForamen',
+      aspect: 'anterior',
+    },
   },
   {
     code: 'ST3',

@@ -191,7 +191,7 @@ export const TE_POINTS = [
       type: 'adjacent',
       landmark: 'acromialAngle',
       aspect: 'superior',
-      offsetMm: { lateral: 14, posterior: 3 },
+      offsetMm: { lateral: 14 },
     },
   },
   {
@@ -274,7 +274,7 @@ export const TE_POINTS = [
       type: 'adjacent',
       landmark: 'supratragicNotch',
       aspect: 'lateral',
-      offsetMm: { anterior: 5 },
+      offsetMm: { anterior: 5, superior: 2 },
     },
   },
   {

@@ -25,22 +25,26 @@ function getNeighbouringSpaces(number) {
 }
 
 /** In `intercostalSpace`, or at a `level` of the clavicle, `lateralCun` from the midline. */
-export function solveChest({ intercostalSpace, level, lateralCun }, context) {
+export function solveChest({ intercostalSpace, level, lateralCun = 0 }, context) {
   const row = level
     ? getEntry(CLAVICLE_LEVELS, level, 'chest level')
     : getEntry(INTERCOSTAL_SPACES, intercostalSpace, 'intercostal space');
   const getHeight = ({ heightsMm }, cun) =>
     interpolate(CHEST_COLUMNS_CUN, heightsMm, cun) * METRES_PER_MM;
-  const getMidlinePoint = (other) => getTrunkPoint(context, 'anterior', 0, getHeight(other, 0));
   const measurement = measureFromMidline(context, 'anterior', lateralCun, (cun) =>
     getHeight(row, cun),
   );
+  // Marks are 1 cun medial to the point: in view with it, and clear of its marker.
+  const markCun = Math.max(0, lateralCun - 1);
+  const markX = markCun * context.getCunLength('chestWidth');
+  const getMarkPoint = (other) =>
+    getTrunkPoint(context, 'anterior', markX, getHeight(other, markCun));
   const marks = level
-    ? [createMark(getMidlinePoint(row), { en: row.en, zh: row.zh })]
+    ? [createMark(getMarkPoint(row), { en: row.en, zh: row.zh })]
     : markIntercostalSpaces(
         getNeighbouringSpaces(intercostalSpace),
         intercostalSpace,
-        getMidlinePoint,
+        getMarkPoint,
       );
   return { ...measurement, marks };
 }
@@ -71,11 +75,11 @@ export function solveMidaxillary({ intercostalSpace, anteriorCun }, context) {
 }
 
 /**
- * `offsetCun` above or below `origin`, or level with it; and `lateralCun` from the midline, or in
- * line with `verticalWith`.
+ * `offsetCun` above or below `origin`, or level with it; and `lateralCun` from the midline, or
+ * `medialMm` from the landmark `medialTo`.
  */
 export function solveAbdomen(rule, context) {
-  const { origin, offsetCun = 0, lateralCun, verticalWith } = rule;
+  const { origin, offsetCun = 0, lateralCun, medialTo, medialMm } = rule;
   const sign = Math.sign(getSignedOffsetCun(rule));
   const scale = origin === 'umbilicus' && sign < 0 ? 'lowerAbdomen' : 'upperAbdomen';
   const originHeight = context.resolve(origin).position.y;
@@ -86,11 +90,12 @@ export function solveAbdomen(rule, context) {
     ? [createRuler(getMidlinePoint, offsetCun, CUN_SCALES[scale].cun)]
     : [];
 
-  if (verticalWith) {
+  if (medialTo) {
+    const x = context.resolve(medialTo).position.x - medialMm * METRES_PER_MM;
     return {
-      point: getTrunkPoint(context, 'anterior', context.resolve(verticalWith).position.x, height),
+      point: getTrunkPoint(context, 'anterior', x, height),
       rulers: heightRulers,
-      marks: [origin, verticalWith].map(context.markReference),
+      marks: [origin, medialTo].map(context.markReference),
     };
   }
   const { point, rulers } = measureFromMidline(context, 'anterior', lateralCun, () => height);

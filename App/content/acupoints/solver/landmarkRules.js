@@ -1,5 +1,5 @@
 import { getEntry } from './getEntry.js';
-import { createRuler } from './guide.js';
+import { createFractionRulers, createRuler } from './guide.js';
 import { METRES_PER_MM } from './skin.js';
 import { createCurveFrom, createCurveThrough } from './skinCurve.js';
 
@@ -44,8 +44,10 @@ export function solveBetween({ from, via, to, fraction, aspect }, context) {
     skinPoints,
     aspect && context.getDirection(aspect),
   );
+  const getPointAtFraction = (value) => curve.getPointAtDistance(value * curve.length);
   return {
-    point: curve.getPointAtDistance(fraction * curve.length),
+    point: getPointAtFraction(fraction),
+    rulers: createFractionRulers(getPointAtFraction, fraction),
     marks: [from, to].map(context.markReference),
   };
 }

@@ -3,12 +3,12 @@ import { CUN_SCALES } from '../cunScales.js';
 import { LIMB_LINES } from '../limbLines.js';
 import { getSignedOffsetCun } from './directions.js';
 import { getEntry } from './getEntry.js';
-import { createRuler } from './guide.js';
+import { createFractionRulers, createRuler } from './guide.js';
 import { interpolate } from './interpolate.js';
 import { createLimb } from './limb.js';
 
 function createLine(context, lineName) {
-  const { scale, through } = getEntry(LIMB_LINES, lineName, 'line');
+  const { scale, through, rulerLengthCun } = getEntry(LIMB_LINES, lineName, 'line');
   const limb = createLimb(context.joints, CUN_SCALES[scale].limb);
   const getLevel = (reference) => limb.getLevel(context.resolve(reference).position);
   const levels = through.map(getLevel);
@@ -27,7 +27,7 @@ function createLine(context, lineName) {
     return context.skin.castOutward(limb.getAxisPosition(level), new Vector3(...components));
   }
 
-  return { scale, getLevel, getPointAtLevel };
+  return { scale, rulerLengthCun, getLevel, getPointAtLevel };
 }
 
 /** On limb `line`, `offsetCun` above or below the level of `origin`, or level with it. */
@@ -44,7 +44,7 @@ export function solveSegment(rule, context) {
   const scaleEndCun = Math.round((line.getLevel(sign > 0 ? to : from) - originLevel) / levelPerCun);
   return {
     point: getPointAtCun(rule.offsetCun),
-    rulers: [createRuler(getPointAtCun, rule.offsetCun, scaleEndCun)],
+    rulers: [createRuler(getPointAtCun, rule.offsetCun, line.rulerLengthCun ?? scaleEndCun)],
     marks,
   };
 }
@@ -52,6 +52,11 @@ export function solveSegment(rule, context) {
 /** On limb `line`, at `fraction` of the way from the level of `from` to the level of `to`. */
 export function solveSegmentFraction({ line: lineName, from, to, fraction }, context) {
   const line = createLine(context, lineName);
-  const level = interpolate([0, 1], [from, to].map(line.getLevel), fraction);
-  return { point: line.getPointAtLevel(level), marks: [from, to].map(context.markReference) };
+  const levels = [from, to].map(line.getLevel);
+  const getPointAtFraction = (value) => line.getPointAtLevel(interpolate([0, 1], levels, value));
+  return {
+    point: getPointAtFraction(fraction),
+    rulers: createFractionRulers(getPointAtFraction, fraction),
+    marks: [from, to].map(context.markReference),
+  };
 }

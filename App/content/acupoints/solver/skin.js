@@ -2,8 +2,8 @@ import { BackSide, DoubleSide, Ray, Triangle, Vector3 } from 'three';
 
 export const METRES_PER_MM = 0.001;
 
-// A ray in the median plane runs exactly along triangle edges, where rounding can make it miss.
-const RAY_ORIGIN_OFFSET = new Vector3(1e-7, 0, 0);
+// A ray through a vertex or an edge, as in the median plane, can miss every triangle by rounding.
+const RAY_ORIGIN_OFFSET = new Vector3(1e-7, 2e-7, 3e-7);
 const PROJECTION_RANGE_METRES = 0.3;
 
 /**
