@@ -1,0 +1,38 @@
+import { Triangle, Vector3 } from 'three';
+import { MeshBVH } from 'three-mesh-bvh';
+import { createGeometry, loadBody } from '../body/loadBody.js';
+
+/**
+ * Returns `findSkin(position)`, which gives the `distance` in metres from a Vector3 to the outer
+ * skin, negative inside the body, and the skin's `normal` there. The mouth cavity and the eye
+ * sockets count as inside.
+ */
+export function createSkinFinder(detailLevel) {
+  const { arrays } = loadBody(detailLevel);
+  const index = arrays.index.filter((_, cornerIndex) => {
+    const triangleStart = cornerIndex - (cornerIndex % 3);
+    return arrays.index
+      .subarray(triangleStart, triangleStart + 3)
+      .some((vertex) => !arrays.isInterior[vertex]);
+  });
+  const geometry = createGeometry({ ...arrays, index });
+  const bvh = new MeshBVH(geometry);
+  const triangle = new Triangle();
+  const weights = new Vector3();
+
+  return function findSkin(position) {
+    const { point, distance, faceIndex } = bvh.closestPointToPoint(position);
+    const corners = geometry.index.array.subarray(faceIndex * 3, faceIndex * 3 + 3);
+    triangle
+      .setFromAttributeAndIndices(geometry.attributes.position, ...corners)
+      .getBarycoord(point, weights);
+    const normal = Triangle.getInterpolatedAttribute(
+      geometry.attributes.normal,
+      ...corners,
+      weights,
+      new Vector3(),
+    ).normalize();
+    const isInside = point.sub(position).dot(normal) > 0;
+    return { distance: isInside ? -distance : distance, normal };
+  };
+}

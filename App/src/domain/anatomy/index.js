@@ -1,0 +1,2 @@
+export { getOrgan, ORGAN_IDS, ORGANS, SOLID_ORGAN_IDS, TRIPLE_BURNER_ID } from './organs';
+export { PATHWAY_IDS, PATHWAY_ONLY_IDS, REGULAR_PATHWAY_IDS, VESSEL_PATHWAY_IDS } from './pathways';

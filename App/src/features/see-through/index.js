@@ -1,0 +1,3 @@
+export { OrganCallout } from './OrganCallout';
+export { ReferenceBanner } from './ReferenceBanner';
+export { SeeThroughPanel } from './SeeThroughPanel';

@@ -1,0 +1,3 @@
+export { AnatomyLayer } from './AnatomyLayer';
+export { pickOrgan } from './pickOrgan';
+export { useAnatomy } from './useAnatomy';

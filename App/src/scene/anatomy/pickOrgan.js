@@ -1,0 +1,15 @@
+import { FrontSide } from 'three';
+import { ORGAN_IDS, TRIPLE_BURNER_ID } from '../../domain/anatomy';
+
+/**
+ * Returns the id of the nearest of `organIds` on the three `ray`, or null. The triple burner
+ * surrounds the other organs, so it is picked only where the ray meets none of them.
+ */
+export function pickOrgan({ organs, bvh }, ray, organIds) {
+  const hitOrganIds = bvh
+    .raycast(ray, FrontSide)
+    .sort((a, b) => a.distance - b.distance)
+    .map((hit) => ORGAN_IDS[organs.arrays.organIndices[hit.face.a * 4]])
+    .filter((organId) => organIds.includes(organId));
+  return hitOrganIds.find((organId) => organId !== TRIPLE_BURNER_ID) ?? hitOrganIds[0] ?? null;
+}
