@@ -39,7 +39,7 @@ export const HAND_LANDMARKS = {
   middleFingerTip: { vertexIndex: 44323, en: 'Tip of the middle finger', zh: '中指末端' },
   thumbNail: { vertexIndex: 45784, en: 'Thumbnail', zh: '拇指甲' },
   thumbNailRadialCorner: {
-    vertexIndex: 22342,
+    vertexIndex: 22325,
     en: 'Radial corner of the thumbnail',
     zh: '拇指桡侧指甲根角',
   },

@@ -76,11 +76,12 @@ export const HEAD_LANDMARKS = {
   nostrilLateralMargin: { vertexIndex: 20208, en: 'Lateral margin of the nostril', zh: '鼻孔外缘' },
   philtrumMidpoint: { vertexIndex: 27383, en: 'Midpoint of the philtrum', zh: '人中沟中点' },
   upperLipTubercle: { vertexIndex: 27379, en: 'Tubercle of the upper lip', zh: '上唇结节' },
-  upperLipFrenulum: {
-    vertexIndex: 468,
-    en: 'Frenulum, behind the upper lip',
-    zh: '上唇系带（唇内）',
+  upperLipInferiorBorder: {
+    vertexIndex: 520,
+    en: 'Inferior border of the upper lip',
+    zh: '上唇下缘',
   },
+  upperLipFrenulum: { vertexIndex: 468, en: 'Frenulum of the upper lip', zh: '上唇系带' },
   mouthAngle: { vertexIndex: 23309, en: 'Angle of the mouth', zh: '口角' },
   mentolabialSulcus: { vertexIndex: 491, en: 'Mentolabial sulcus', zh: '颏唇沟' },
   mandibularAngle: { vertexIndex: 7459, en: 'Angle of the mandible', zh: '下颌角' },

@@ -224,7 +224,7 @@ export const TE_POINTS = [
       type: 'adjacent',
       landmark: 'mastoidProcess',
       aspect: 'lateral',
-      offsetMm: { anterior: 10, inferior: 1 },
+      offsetMm: { anterior: 10, superior: 2 },
     },
   },
   {
