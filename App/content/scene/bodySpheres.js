@@ -1,55 +1,61 @@
-import { DoubleSide, Ray, Sphere, Vector3 } from 'three';
+import { BackSide, Ray, Sphere, Vector3 } from 'three';
 import { mirrorVector } from '../body/vectors.js';
 
-const SAMPLE_SPACING_METRES = 0.02;
-const MIN_RADIUS_METRES = 0.004;
-const SURFACE_OFFSET_METRES = 0.0005;
+const SAMPLE_SPACING_METRES = 0.01;
+const MIDLINE_TOLERANCE_METRES = 0.0005;
+const RADII_METRES = [0.1, 0.08, 0.064, 0.05, 0.04, 0.03, 0.022, 0.016, 0.011, 0.007];
 
-/** Returns one exterior left-side vertex index for each cell of a regular grid. */
-function sampleVertices({ position, isInterior }) {
-  const vertexByCell = new Map();
-  for (let vertex = 0; vertex < isInterior.length; vertex++) {
-    const coordinates = [...position.subarray(vertex * 3, vertex * 3 + 3)];
-    if (isInterior[vertex] || coordinates[0] < 0) continue;
-    const cell = coordinates.map((value) => Math.floor(value / SAMPLE_SPACING_METRES)).join();
-    if (!vertexByCell.has(cell)) vertexByCell.set(cell, vertex);
+/** A sphere fits if the skin stays outside this fraction of its radius. */
+const MIN_CLEARANCE_RATIO = 0.9;
+
+/** Returns the exterior left-side `{ position, normal }` of one vertex in each cell of a grid. */
+function sampleSkin(arrays) {
+  const sampleByCell = new Map();
+  for (let vertex = 0; vertex < arrays.isInterior.length; vertex++) {
+    const position = new Vector3().fromArray(arrays.position, vertex * 3);
+    if (arrays.isInterior[vertex] || position.x < -MIDLINE_TOLERANCE_METRES) continue;
+    const cell = position.clone().divideScalar(SAMPLE_SPACING_METRES).floor().toArray().join();
+    sampleByCell.set(cell, {
+      position,
+      normal: new Vector3().fromArray(arrays.normal, vertex * 3),
+    });
   }
-  return [...vertexByCell.values()];
+  return [...sampleByCell.values()];
 }
 
-/** Returns the largest sphere inside the body that is centred halfway through it at `vertex`. */
-function inscribeSphere({ arrays, bvh }, vertex) {
-  const inward = new Vector3().fromArray(arrays.normal, vertex * 3).negate();
-  const ray = new Ray(new Vector3().fromArray(arrays.position, vertex * 3), inward);
-  const exit = bvh.raycastFirst(ray, DoubleSide, SURFACE_OFFSET_METRES);
-  if (!exit) return null;
-  const center = ray.at(exit.distance / 2, new Vector3());
-  return new Sphere(center, bvh.closestPointToPoint(center).distance);
-}
-
-function isNearlyContained(sphere, container) {
-  const protrusion = sphere.center.distanceTo(container.center) + sphere.radius - container.radius;
-  return protrusion < 0.006 + 0.4 * sphere.radius;
+/** Returns the sphere of `radius` under the skin at `sample`, or null if the body is too thin. */
+function fitSphere(bvh, { position, normal }, radius) {
+  const center = position.clone().addScaledVector(normal, -radius);
+  const inwardRay = new Ray(position, normal.clone().negate());
+  const doesFit =
+    !bvh.raycastFirst(inwardRay, BackSide, radius / 10, radius) &&
+    !bvh.intersectsSphere(new Sphere(center, radius * MIN_CLEARANCE_RATIO));
+  if (!doesFit && radius > RADII_METRES.at(-1)) return null;
+  // The margin lets one sphere cover a whole patch of skin.
+  return new Sphere(center, radius + 0.005 + 0.08 * radius);
 }
 
 /**
- * Approximates the body by a few hundred inscribed spheres, as `[x, y, z, radius, ...]`. The app
+ * Covers the skin with a few hundred spheres, largest first, as `[x, y, z, radius, ...]`. The app
  * projects them to find the silhouette, which would take too long with the mesh.
  */
-export function fitBodySpheres(body) {
-  const candidates = sampleVertices(body.arrays)
-    .map((vertex) => inscribeSphere(body, vertex))
-    .filter((sphere) => sphere?.radius >= MIN_RADIUS_METRES)
-    .sort((a, b) => b.radius - a.radius);
-
+export function fitBodySpheres({ arrays, bvh }) {
   const spheres = [];
-  for (const candidate of candidates) {
-    for (const sphere of [
-      candidate,
-      new Sphere(mirrorVector(candidate.center), candidate.radius),
-    ]) {
-      if (!spheres.some((container) => isNearlyContained(sphere, container))) spheres.push(sphere);
+  let uncoveredSamples = sampleSkin(arrays);
+  for (const radius of RADII_METRES) {
+    const isUncovered = ({ position }) => !spheres.some((sphere) => sphere.containsPoint(position));
+    for (const sample of uncoveredSamples) {
+      const sphere = isUncovered(sample) && fitSphere(bvh, sample, radius);
+      if (sphere) spheres.push(sphere);
     }
+    uncoveredSamples = uncoveredSamples.filter(isUncovered);
   }
-  return Float32Array.from(spheres.flatMap(({ center, radius }) => [...center.toArray(), radius]));
+
+  return Float32Array.from(
+    spheres.flatMap(({ center, radius }) => {
+      const isOnMidline = Math.abs(center.x) < MIDLINE_TOLERANCE_METRES;
+      const centers = isOnMidline ? [center] : [center, mirrorVector(center)];
+      return centers.flatMap((position) => [...position.toArray(), radius]);
+    }),
+  );
 }

@@ -1,5 +1,6 @@
-import { useEffectEvent, useLayoutEffect, useMemo, useRef } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
+import { AnatomyLayer, pickOrgan, useAnatomy } from './anatomy';
 import { MeasurementGuide } from './guide/MeasurementGuide';
 import { useGuide } from './guide/useGuide';
 import { Backdrop } from './meshes/Backdrop';
@@ -15,9 +16,11 @@ import { useSelectedMarker } from './useSelectedMarker';
 /** The skin fades to this opacity to show a point that it covers from every direction. */
 const CONCEALED_POINT_SKIN_OPACITY = 0.4;
 
+const OPAQUE_SKIN = { isEnabled: false };
+
 function getSkinOpacity(seeThrough, selectedMarker) {
   return Math.min(
-    seeThrough?.isEnabled ? seeThrough.skinOpacity / 100 : 1,
+    seeThrough.isEnabled ? seeThrough.skinOpacity / 100 : 1,
     selectedMarker?.isConcealed ? CONCEALED_POINT_SKIN_OPACITY : 1,
   );
 }
@@ -33,7 +36,7 @@ export function LoadedScene({
   highlightedMeridianId,
   pointSize = 1,
   isMeasurementVisible,
-  seeThrough,
+  seeThrough = OPAQUE_SKIN,
   hintRadiusCm,
   labelObstacles,
   onHintsChange,
@@ -64,6 +67,15 @@ export function LoadedScene({
   useHints(controller.scene.rig, model, hintRadiusCm, onHintsChange);
 
   const skinOpacity = getSkinOpacity(seeThrough, selectedMarker);
+  const { anatomy, error: anatomyError } = useAnatomy({
+    isEnabled: seeThrough.isEnabled,
+    detailLevel: model.detailLevel,
+  });
+  useEffect(() => {
+    if (anatomyError) onError(anatomyError);
+  }, [anatomyError, onError]);
+
+  const isAnatomyVisible = Boolean(anatomy) && seeThrough.isEnabled && skinOpacity < 1;
   const emphasisProps = { highlightedMeridianId, isSkinTranslucent: skinOpacity < 1 };
   const markerProps = { model, visibleMarkers, selectedMarker, pointSize };
 
@@ -79,6 +91,13 @@ export function LoadedScene({
         <Body model={model} opacity={skinOpacity} />
         <MeridianLines lines={model.lines} meridianIds={meridianIds} {...emphasisProps} />
         <Markers {...markerProps} {...emphasisProps} />
+        {isAnatomyVisible && (
+          <AnatomyLayer
+            anatomy={anatomy}
+            organIds={seeThrough.organIds}
+            pathwayIds={seeThrough.pathwayIds}
+          />
+        )}
         {guide && <MeasurementGuide guide={guide} />}
         {children}
       </SceneCanvas>
@@ -90,7 +109,9 @@ export function LoadedScene({
         highlightedMeridianId={highlightedMeridianId}
         guideNotes={guide?.notes}
         obstacles={labelObstacles}
-        pickOrganAlong={() => null}
+        pickOrganAlong={(ray) =>
+          isAnatomyVisible ? pickOrgan(anatomy, ray, seeThrough.organIds) : null
+        }
         {...markerProps}
         {...overlayProps}
       />

@@ -3,12 +3,15 @@ import { projectPosition } from '../camera/view';
 import { createOccupancyGrid } from './occupancyGrid';
 
 const EDGE_MARGIN_DP = 4;
-const BODY_MARGIN_DP = 12;
+const BODY_MARGIN_DP = 3;
 const LEADER_STUB_DP = 12;
 const VERTICAL_OFFSET_COST = 1.1;
 
+/** A leader is tested against other markers from this far beyond its own. */
+const OWN_MARKER_CLEARANCE_DP = 10;
+
 /** Where to look for room. Row offsets are in label heights, and the rest in dp. */
-const OFF_BODY_SEARCH = { gap: 26, maxShift: 130, rowOffsets: [0, -1.3, 1.3, -2.5, 2.5] };
+const OFF_BODY_SEARCH = { gap: 26, maxShift: 160, rowOffsets: [0, -0.8, 0.8, -2, 2] };
 const ON_SKIN_SEARCH = { gap: 14, maxShift: 18, rowOffsets: [0, -0.9, 0.9] };
 const EXTENDED_SEARCH = { gap: 22, maxShift: 120, rowOffsets: [0, -1.3, 1.3, -2.5, 2.5, -4, 4] };
 const STACKED_ROW_OFFSETS = [-1.5, 1.5, -3, 3, -4.5, 4.5];
@@ -68,7 +71,7 @@ function findStackedPlacement(grid, bounds, { anchor, width, height }) {
 
 /**
  * Finds room for one label after another. A request is `{ anchor: { x, y, radius }, width, height }`
- * and a placement is `{ rect, direction, leader, isOverSkin }`; placements never overlap.
+ * and a placement is `{ rect, direction, leader, isOverSkin? }`, clear of those passed to `occupy`.
  * `markerAnchors` and the rectangles in `obstacles` are kept uncovered.
  */
 export function createLabelPlacer(view, spheres, markerAnchors, obstacles) {
@@ -81,13 +84,19 @@ export function createLabelPlacer(view, spheres, markerAnchors, obstacles) {
   // Every grid holds the labels and obstacles. The first two add the body and the markers.
   const grids = Array.from({ length: 3 }, () => createOccupancyGrid(bounds));
   const [offBodyGrid, onSkinGrid, labelGrid] = grids;
+  const markerGrid = createOccupancyGrid(bounds);
   const leaders = [];
 
   for (const { center, radius } of spheres) {
     const { x, y, depth } = projectPosition(view, center);
     offBodyGrid.addCircle(x, y, (radius * view.focalLengthDp) / depth + BODY_MARGIN_DP);
   }
-  for (const { x, y, radius } of markerAnchors) onSkinGrid.addCircle(x, y, radius);
+  for (const { x, y, radius } of markerAnchors) {
+    const halfSize = radius / 2;
+    const core = { x: x - halfSize, y: y - halfSize, width: radius, height: radius };
+    onSkinGrid.addRect(core);
+    markerGrid.addRect(core);
+  }
   for (const rect of obstacles) grids.forEach((grid) => grid.addRect(rect));
 
   function hasClearLeader({ leader }) {
@@ -97,34 +106,46 @@ export function createLabelPlacer(view, spheres, markerAnchors, obstacles) {
     );
   }
 
-  function occupy(placement, isOverSkin) {
-    if (!placement) return null;
-    const { rect, direction, leader } = placement;
+  function occupy({ rect, leader }) {
     grids.forEach((grid) => grid.addRect(rect));
     offBodyGrid.addSegment(leader[0], leader[1]);
     onSkinGrid.addSegment(leader[0], leader[1]);
     leaders.push(leader);
-    return { rect, direction, leader, isOverSkin };
   }
 
-  function placeOffBody(request) {
-    const placements = listSidePlacements(offBodyGrid, request, OFF_BODY_SEARCH);
-    return occupy(placements.find(hasClearLeader), false);
+  /** A leader that runs over another marker could be read as naming that one. */
+  function isUnambiguous({ leader: [start, elbow] }) {
+    const isShort = Math.hypot(elbow.x - start.x, elbow.y - start.y) <= OWN_MARKER_CLEARANCE_DP;
+    const [testStart] = createLeader({ ...start, radius: OWN_MARKER_CLEARANCE_DP }, elbow);
+    return isShort || markerGrid.isSegmentFree(testStart, elbow);
   }
 
-  function placeOnSkin(request, search = ON_SKIN_SEARCH) {
-    return occupy(listSidePlacements(onSkinGrid, request, search).find(hasClearLeader), true);
-  }
+  const isIdeal = (placement) => isUnambiguous(placement) && hasClearLeader(placement);
+  const markOverSkin = (placement) => placement && { ...placement, isOverSkin: true };
 
-  /** Covers markers, and lets leaders cross, if there is no other room. */
-  function placeAnywhere(request) {
+  /** Prefers room beside the body, and with `canCoverSkin` takes room next to the marker too. */
+  function findPlacement(request, canCoverSkin) {
+    const offBodyPlacements = listSidePlacements(offBodyGrid, request, OFF_BODY_SEARCH);
     return (
-      placeOffBody(request) ??
-      placeOnSkin(request, EXTENDED_SEARCH) ??
-      occupy(listSidePlacements(labelGrid, request, EXTENDED_SEARCH)[0], true) ??
-      occupy(findStackedPlacement(labelGrid, bounds, request), true)
+      offBodyPlacements.find(isIdeal) ??
+      (canCoverSkin
+        ? markOverSkin(listSidePlacements(onSkinGrid, request, ON_SKIN_SEARCH).find(isIdeal))
+        : offBodyPlacements.find(hasClearLeader))
     );
   }
 
-  return { placeOffBody, placeOnSkin, placeAnywhere };
+  /** Covers markers, and lets leaders cross, if there is no other room. */
+  function findAnyPlacement(request) {
+    const listExtended = (grid) => listSidePlacements(grid, request, EXTENDED_SEARCH);
+    return (
+      findPlacement(request, false) ??
+      markOverSkin(
+        listExtended(onSkinGrid).find(hasClearLeader) ??
+          listExtended(labelGrid)[0] ??
+          findStackedPlacement(labelGrid, bounds, request),
+      )
+    );
+  }
+
+  return { findPlacement, findAnyPlacement, occupy };
 }

@@ -9,7 +9,7 @@ export const MAX_LABEL_COUNT = 60;
 
 const LABELS_PER_ZOOM = 12;
 const AREA_PER_LABEL_DP2 = 9000;
-const MAX_ATTEMPT_COUNT = 90;
+const SPARE_ATTEMPT_COUNT = 24;
 const MIN_ZOOM_FOR_SKIN_LABELS = 2.2;
 const MIN_FACING = 0.05;
 const NOTE_ANCHOR_RADIUS_DP = 3;
@@ -56,7 +56,12 @@ function listCandidates(view, { visibleMarkers, pointSize }) {
 }
 
 function createRequest(content, anchor, fontScale) {
-  return { ...content, anchor, ...estimateLabelSize(content, fontScale) };
+  const { width, height } = estimateLabelSize(content, fontScale);
+  return { content, anchor, width, height };
+}
+
+function createLabel({ content, anchor }, { rect, direction, leader, isOverSkin }) {
+  return { ...content, anchor, rect, direction, leader, isOverSkin };
 }
 
 function createPointRequest(kind, marker, anchor, { labelLanguage, fontScale }) {
@@ -92,24 +97,23 @@ function isNearLabelled({ x, y }, labels) {
   );
 }
 
-/** Appends to `labels` in order of rank. A ray is cast only for a candidate whose turn has come. */
+/** Appends to `labels` in order of rank. A ray is cast only for a label that has found room. */
 function addPointLabels(labels, candidates, placer, { view, model, options }) {
   const limit = getLabelLimit(view);
   const labelledCodes = new Set([options.selectedMarker?.code]);
   const canCoverSkin = view.pose.zoom >= MIN_ZOOM_FOR_SKIN_LABELS;
   let attemptCount = 0;
 
-  const isFull = () => labels.length >= limit || attemptCount >= MAX_ATTEMPT_COUNT;
+  const isFull = () => labels.length >= limit || attemptCount >= limit + SPARE_ATTEMPT_COUNT;
 
   function attemptLabel({ marker, anchor }) {
     if (labelledCodes.has(marker.code)) return;
     attemptCount += 1;
-    if (isOccluded(view, model.bvh, marker)) return;
     const request = createPointRequest('point', marker, anchor, options);
-    const placement =
-      placer.placeOffBody(request) ?? (canCoverSkin ? placer.placeOnSkin(request) : null);
-    if (!placement) return;
-    labels.push({ ...request, ...placement });
+    const placement = placer.findPlacement(request, canCoverSkin);
+    if (!placement || isOccluded(view, model.bvh, marker)) return;
+    placer.occupy(placement);
+    labels.push(createLabel(request, placement));
     labelledCodes.add(marker.code);
   }
 
@@ -137,8 +141,10 @@ export function layoutLabels(view, model, options) {
 
   const labels = [];
   for (const request of listRequiredRequests(view, model, options)) {
-    const placement = placer.placeAnywhere(request);
-    if (placement) labels.push({ ...request, ...placement });
+    const placement = placer.findAnyPlacement(request);
+    if (!placement) continue;
+    placer.occupy(placement);
+    labels.push(createLabel(request, placement));
   }
   if (areNamesHidden) return labels;
 

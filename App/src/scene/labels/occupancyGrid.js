@@ -1,4 +1,5 @@
-const CELL_SIZE_DP = 6;
+const CELL_SIZE_DP = 8;
+const CIRCLE_BANDS_PER_RADIUS = 5;
 const FREE = 0;
 const OCCUPIED = 1;
 
@@ -24,19 +25,17 @@ export function createOccupancyGrid(bounds) {
     }
   }
 
-  /** Approximates the circle by a wide and a tall rectangle, and a square for a large one. */
+  /** Takes the circle in horizontal bands, so that a large one costs few square roots. */
   function addCircle(x, y, radius) {
-    const addCentered = (halfWidth, halfHeight) =>
-      addRect({
-        x: x - halfWidth,
-        y: y - halfHeight,
-        width: 2 * halfWidth,
-        height: 2 * halfHeight,
-      });
-    addCentered(radius * 0.8, radius * 0.8);
-    if (radius < 4 * CELL_SIZE_DP) return;
-    addCentered(radius, radius * 0.4);
-    addCentered(radius * 0.4, radius);
+    if (x + radius < bounds.x || x - radius > bounds.x + bounds.width) return;
+    const bandHeight = Math.max(radius / CIRCLE_BANDS_PER_RADIUS, 2 * CELL_SIZE_DP);
+    const bottom = Math.min(y + radius, bounds.y + bounds.height);
+    for (let top = Math.max(y - radius, bounds.y); top < bottom; top += bandHeight) {
+      const height = Math.min(bandHeight, bottom - top);
+      const distance = Math.max(top - y, y - top - height, 0);
+      const halfWidth = Math.sqrt(radius * radius - distance * distance);
+      addRect({ x: x - halfWidth, y: top, width: 2 * halfWidth, height });
+    }
   }
 
   /** Calls `visit(row, column)` along a segment until it returns true, and returns whether it did. */

@@ -35,7 +35,7 @@ const VERTEX_SHADER = /* glsl */ `
     #ifdef IS_FAR_SIDE
       float opacity = markerOpacity * FAR_SIDE_OPACITY;
     #else
-      float opacity = markerOpacity * smoothstep(-0.08, 0.02, facing);
+      float opacity = markerOpacity * smoothstep(-0.04, 0.0, facing);
     #endif
     if (opacity == 0.0) {
       gl_Position = CLIPPED_POSITION;

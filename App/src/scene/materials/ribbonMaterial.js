@@ -84,9 +84,9 @@ const FRAGMENT_SHADER = /* glsl */ `
     #endif
     if (vHalfWidthsDp.y > 0.0) edgeDistance = min(edgeDistance, getArrowDistance());
 
-    float outlineDp = min(0.3 * vHalfWidthsDp.x, 0.9);
+    float outlineDp = min(0.36 * vHalfWidthsDp.x, 0.9);
     vec3 coreColor = sRGBTransferOETF(vec4(vColor.rgb, 1.0)).rgb;
-    vec3 color = mix(coreColor * 0.42, coreColor, getCoverage(edgeDistance + outlineDp));
+    vec3 color = mix(coreColor * 0.36, coreColor, getCoverage(edgeDistance + outlineDp));
     gl_FragColor = vec4(color, vColor.a * getCoverage(edgeDistance));
   }
 `;

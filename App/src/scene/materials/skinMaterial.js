@@ -36,10 +36,10 @@ const FRAGMENT_SHADER = /* glsl */ `
   varying vec2 vMarkEdge;
   varying vec4 vMarkTint;
 
-  const vec3 KEY_LIGHT = vec3(-0.52, 0.57, 0.636);
+  const vec3 KEY_LIGHT = vec3(-0.544, 0.613, 0.573);
   const vec3 FILL_LIGHT = vec3(0.847, -0.053, 0.529);
-  const vec3 FILL_TINT = vec3(0.13, 0.16, 0.21);
-  const vec3 OCCLUDED_TINT = vec3(0.3, 0.2, 0.17);
+  const vec3 FILL_TINT = vec3(0.11, 0.14, 0.19);
+  const vec3 OCCLUDED_TINT = vec3(0.27, 0.18, 0.15);
   const vec3 CREASE_ABSORPTION = vec3(0.42, 0.5, 0.53);
   const vec3 SPECULAR_COLOR = vec3(0.05, 0.044, 0.036);
 

@@ -1,5 +1,5 @@
 const DIMMED_OPACITY = 0.24;
-const LINE_SIZE = { widthMetres: 0.004, minWidthDp: 2.7, maxWidthDp: 5 };
+const LINE_SIZE = { widthMetres: 0.004, minWidthDp: 2.9, maxWidthDp: 5.4 };
 const HIGHLIGHT_WIDTH_SCALE = 1.3;
 
 /** Whether `point` belongs to the highlighted meridian or is crossed by it. */
