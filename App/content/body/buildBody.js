@@ -1,8 +1,8 @@
 import { MeshBVH, SAH } from 'three-mesh-bvh';
+import { MESH_VERSION } from '../../src/domain/binary/meshVersion.js';
 import { writeGeneratedArchive } from '../generatedFiles.js';
 import { createFigure } from './createFigure.js';
 import { createGeometry } from './loadBody.js';
-import { MESH_VERSION } from './meshVersion.js';
 import {
   computeAdjacency,
   computeVertexNormals,

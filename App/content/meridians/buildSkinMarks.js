@@ -8,7 +8,7 @@ import { createKnot, solvePath } from './solvePath.js';
 // Lengths are in metres. `tint` multiplies the linear skin colour. `range` has to exceed the local
 // edge length of the low-detail mesh, so that every triangle under a mark has shaded vertices.
 const SCALP_STYLE = { feather: 0.003, range: 0.02, tint: [0.6, 0.62, 0.67] };
-const AREOLA_STYLE = { radius: 0.0115, feather: 0.0018, range: 0.02, tint: [0.72, 0.58, 0.57] };
+const AREOLA_STYLE = { radius: 0.013, feather: 0.0018, range: 0.02, tint: [0.72, 0.58, 0.57] };
 const EYEBROW_STYLE = {
   halfWidths: [0.0036, 0.0012],
   fadeFractions: [0.14, 0.16],
@@ -18,7 +18,7 @@ const EYEBROW_STYLE = {
 };
 const CREASE_STYLE = {
   halfWidths: [0.0004, 0.0004],
-  fadeFractions: [0.2, 0.2],
+  fadeFractions: [0.12, 0.12],
   feather: 0.0009,
   range: 0.03,
   tint: [0.62, 0.53, 0.5],
@@ -29,14 +29,13 @@ const UNMARKED_SHADING = { offset: 0, halfWidth: -20, tint: [1, 1, 1], opacity: 
 function createMarks(skin) {
   const landmarks = readGeneratedJson('landmarks.json');
   const findKnot = (name) => createKnot(name, landmarks[name]);
-  const solveOutline = (outlineName) => solvePath(skin, SKIN_OUTLINES[outlineName].map(findKnot));
+  const solveOutline = (landmarkNames) => solvePath(skin, landmarkNames.map(findKnot));
+  const { eyebrow, hairline, ...creases } = SKIN_OUTLINES;
   return [
-    createLineMark(solveOutline('eyebrow'), EYEBROW_STYLE),
-    createScalpMark(solveOutline('hairline'), SCALP_STYLE),
+    createLineMark(solveOutline(eyebrow), EYEBROW_STYLE),
+    createScalpMark(solveOutline(hairline), SCALP_STYLE),
     createDiscMark(findKnot('nippleCentre').position, AREOLA_STYLE),
-    ...['wristCrease', 'cubitalCrease', 'poplitealCrease'].map((outlineName) =>
-      createLineMark(solveOutline(outlineName), CREASE_STYLE),
-    ),
+    ...Object.values(creases).map((crease) => createLineMark(solveOutline(crease), CREASE_STYLE)),
   ];
 }
 

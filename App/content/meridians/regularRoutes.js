@@ -14,7 +14,7 @@ export const REGULAR_ROUTES = {
         'LU1',
         'LU2',
         // Over the anterior deltoid.
-        placeNear('anteriorAxillaryFold', 'anterior', { lateral: 42, superior: 35 }),
+        placeNear('anteriorAxillaryFold', 'anterior', { lateral: 34, superior: 38 }),
         ...listPoints('LU', 3, 11),
       ],
     },
@@ -24,17 +24,18 @@ export const REGULAR_ROUTES = {
       through: [
         ...listPoints('LI', 1, 18),
         // Over the jaw and past the angle of the mouth, then across the philtrum.
-        placeNear('ST5', 'lateral', { anterior: 10 }),
-        placeNear('ST4', 'anterior', { superior: 6 }),
+        placeNear('ST5', 'lateral', { anterior: 16 }),
+        placeNear('ST4', 'anterior', { lateral: 1, superior: 9 }),
         'LI19',
         'GV26',
+        { opposite: placeNear('LI19', 'anterior', { superior: 6 }) },
         { opposite: 'LI20' },
       ],
     },
   ],
   ST: [
     { through: listPoints('ST', 1, 8) },
-    { through: ['ST5', ...listPoints('ST', 9, 45)], corners: ['ST39', 'ST40'] },
+    { through: ['ST5', ...listPoints('ST', 9, 45)], corners: ['ST11', 'ST12', 'ST39', 'ST40'] },
   ],
   SP: [
     {
@@ -47,7 +48,7 @@ export const REGULAR_ROUTES = {
       through: [
         ...listPoints('HT', 1, 8),
         // Along the palmar side of the little finger.
-        placeNear('HT9', 'anterior', { proximal: 12, ulnar: 1 }),
+        placeNear('HT9', 'anterior', { proximal: 14, ulnar: 1 }),
         placeNear('HT9', 'radial', { anterior: 5, proximal: 1 }),
         'HT9',
       ],
@@ -57,11 +58,38 @@ export const REGULAR_ROUTES = {
   BL: [
     {
       through: [...listPoints('BL', 1, 40), ...listPoints('BL', 55, 67)],
-      corners: ['BL30', 'BL31', 'BL39', 'BL40'],
+      corners: ['BL3', 'BL4', 'BL30', 'BL31', 'BL39', 'BL40', 'BL61'],
     },
-    { through: ['BL10', ...listPoints('BL', 41, 54), 'BL40'] },
+    {
+      through: [
+        'BL10',
+        ...listPoints('BL', 41, 54),
+        // Down the thigh lateral to the first line, which it crosses to rejoin at the knee.
+        placeNear('BL36', 'posterior', { lateral: 32 }),
+        placeNear('BL37', 'posterior', { lateral: 27 }),
+        'BL40',
+      ],
+    },
   ],
-  KI: [{ through: [...listPoints('KI', 1, 8), 'SP6', ...listPoints('KI', 9, 27)] }],
+  KI: [
+    {
+      through: [
+        'KI1',
+        'KI2',
+        // Under the medial malleolus into the loop around the heel.
+        placeBetween('medialMalleolus', 'KI6', 0.55),
+        ...listPoints('KI', 3, 8),
+        'SP6',
+        'KI9',
+        'KI10',
+        // Up the inner thigh, behind LR.
+        placeNear('LR9', 'medial', { posterior: 22 }),
+        placeNear('LR10', 'anterior', { medial: 18 }),
+        ...listPoints('KI', 11, 27),
+      ],
+      corners: ['KI7', 'KI8'],
+    },
+  ],
   PC: [
     {
       through: [
@@ -77,7 +105,7 @@ export const REGULAR_ROUTES = {
       through: [
         'TE1',
         // Along the back of the ring finger.
-        placeNear('TE1', 'posterior', { proximal: 40, radial: 4 }),
+        placeNear('TE1', 'posterior', { proximal: 40, radial: 6 }),
         ...listPoints('TE', 2, 23),
       ],
       corners: ['TE21'],
@@ -86,13 +114,30 @@ export const REGULAR_ROUTES = {
   GB: [
     {
       through: [
-        ...listPoints('GB', 1, 21),
+        ...listPoints('GB', 1, 12),
+        // Back to the forehead in an arc outside GB8 to GB11.
+        placeBetween('GB11', 'GB19', 0.3),
+        placeNear('GB10', 'lateral', { posterior: 15, superior: 8 }),
+        placeBetween('GB9', 'GB18', 0.35),
+        ...listPoints('GB', 13, 21),
         // In front of the shoulder.
-        placeNear('LU1', 'anterior', { lateral: 12 }),
+        placeNear('LU1', 'anterior', { lateral: 24 }),
         placeNear('anteriorAxillaryFold', 'anterior', { medial: 10 }),
         ...listPoints('GB', 22, 44),
       ],
-      corners: ['GB2', 'GB4', 'GB7', 'GB12', 'GB14', 'GB22', 'GB24', 'GB25', 'GB35', 'GB36'],
+      corners: [
+        'GB2',
+        'GB4',
+        'GB7',
+        'GB12',
+        'GB14',
+        'GB22',
+        'GB24',
+        'GB25',
+        'GB30',
+        'GB35',
+        'GB36',
+      ],
     },
   ],
   LR: [

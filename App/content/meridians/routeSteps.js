@@ -1,5 +1,5 @@
-// A route is a list of steps. A step is a point code, `{ opposite: code }` for that point on the
-// other side of the body, or a waypoint, which is a placement rule as the points use.
+// A route is a list of steps. A step is a point code, a waypoint (a placement rule, as the points
+// use), or `{ opposite: step }` for that step on the other side of the body.
 
 /** Returns the codes from `${meridianId}${first}` to `${meridianId}${last}`. */
 export function listPoints(meridianId, first, last) {

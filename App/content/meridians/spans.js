@@ -4,7 +4,8 @@ import { MathUtils, Vector3 } from 'three';
 // curve over its chord. On the body it is the line where that curve, extruded, meets the skin.
 
 const MAX_SLOPE = 2.5;
-const MAX_BULGE_METRES = 0.007;
+const MAX_TANGENT_DEVIATION_RADIANS = MathUtils.degToRad(36);
+const MAX_BULGE_METRES = 0.008;
 /** The maximum of t(1 - t)² on [0, 1]. */
 const BULGE_RATIO = 4 / 27;
 const TURN_WEIGHT_BIAS_RADIANS = 0.1;
@@ -27,6 +28,13 @@ function getStraightDirection(frame, knot) {
   return new Vector3().crossVectors(frame.left, knot.normal).normalize();
 }
 
+/** Returns the direction `fraction` through a turn, limited so that neither span forms a hook. */
+function divideTurn({ incoming, outgoing, turn }, fraction) {
+  const maxAngle = Math.max(turn / 2, MAX_TANGENT_DEVIATION_RADIANS);
+  const angle = MathUtils.clamp(turn * fraction, turn - maxAngle, maxAngle);
+  return incoming.clone().applyAxisAngle(incoming.clone().cross(outgoing).normalize(), angle);
+}
+
 /**
  * Returns the tangent at each knot, or null at an end or a corner. As in Akima interpolation, a
  * tangent follows the straighter and the shorter side, so a row of points stays a straight line.
@@ -44,10 +52,9 @@ function computeTangents(knots, frames) {
     if (!joint) return null;
     const computeWeight = (frame, farJoint) =>
       1 / (frame.length * ((farJoint?.turn ?? joint.turn / 2) + TURN_WEIGHT_BIAS_RADIANS));
-    return new Vector3()
-      .addScaledVector(joint.incoming, computeWeight(joint.before, joints[knotIndex - 1]))
-      .addScaledVector(joint.outgoing, computeWeight(joint.after, joints[knotIndex + 1]))
-      .normalize();
+    const incomingWeight = computeWeight(joint.before, joints[knotIndex - 1]);
+    const outgoingWeight = computeWeight(joint.after, joints[knotIndex + 1]);
+    return divideTurn(joint, outgoingWeight / (incomingWeight + outgoingWeight));
   });
 }
 

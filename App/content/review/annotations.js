@@ -9,11 +9,13 @@ const VERTEX_LABEL_SPACING_PX = 64;
 /** Returns the entries of `record` whose key is selected by `selectors`; 'all' selects every one. */
 function selectEntries(record, selectors, isMatch = (key, selector) => key === selector) {
   if (selectors.includes('all')) return Object.entries(record);
-  return selectors.flatMap((selector) => {
-    const entries = Object.entries(record).filter(([key]) => isMatch(key, selector));
-    if (entries.length === 0) throw new RangeError(`"${selector}" matches no code or name`);
-    return entries;
-  });
+  for (const selector of selectors) {
+    const hasMatch = Object.keys(record).some((key) => isMatch(key, selector));
+    if (!hasMatch) throw new RangeError(`"${selector}" matches no code or name`);
+  }
+  return Object.entries(record).filter(([key]) =>
+    selectors.some((selector) => isMatch(key, selector)),
+  );
 }
 
 /** `selectors` are point codes and meridian ids. */
