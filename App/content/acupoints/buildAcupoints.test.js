@@ -2,9 +2,10 @@ import { DoubleSide, Ray, Vector3 } from 'three';
 import { loadBody } from '../body/loadBody';
 import { readGeneratedJson } from '../generatedFiles';
 import { getRuleCunValues } from './getRuleCunValues';
+import { LANDMARKS } from './landmarks';
 import { ACUPOINTS } from './points';
 
-const { bvh } = loadBody();
+const { bvh, arrays } = loadBody();
 const placements = readGeneratedJson('placements.json');
 const guides = readGeneratedJson('guides.json');
 
@@ -45,7 +46,11 @@ describe('placements', () => {
     expect(findCodes(hasNeighbour)).toEqual([]);
   });
 
-  test.each(['GV28', 'CV1', 'GV1', 'HT1', 'KI1'])('nothing hides %s along its normal', (code) => {
+  test('the landmark of GV28 is inside the mouth', () => {
+    expect(arrays.isInterior[LANDMARKS.upperLipFrenulum.vertexIndex]).toBe(1);
+  });
+
+  test.each(['CV1', 'GV1', 'HT1', 'KI1'])('nothing hides %s along its normal', (code) => {
     const { position, normal } = placements[code];
     const ray = new Ray(new Vector3(...position), new Vector3(...normal)).recast(0.001);
 

@@ -10,8 +10,8 @@ const { checkPlacement } = createRequire(import.meta.url)(
 const { points: locationFacts } = readReference('location-facts.json');
 const rules = Object.fromEntries(ACUPOINTS.map(({ code, placement }) => [code, placement]));
 
-// Each is explained in docs/point-placement.md.
-const KNOWN_FAILURE_IDS = ['scalp-036', 'face-034'];
+// Explained in docs/point-placement.md.
+const KNOWN_FAILURE_IDS = ['scalp-036'];
 
 /** Expects each rule to contain `getExpectedFields(facts)`, for the points where that is truthy. */
 function expectRulesToMatch(getExpectedFields) {

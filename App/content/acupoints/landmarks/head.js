@@ -81,7 +81,7 @@ export const HEAD_LANDMARKS = {
     en: 'Inferior border of the upper lip',
     zh: '上唇下缘',
   },
-  upperLipFrenulum: { vertexIndex: 468, en: 'Frenulum of the upper lip', zh: '上唇系带' },
+  upperLipFrenulum: { vertexIndex: 588, en: 'Frenulum of the upper lip', zh: '上唇系带' },
   mouthAngle: { vertexIndex: 23309, en: 'Angle of the mouth', zh: '口角' },
   mentolabialSulcus: { vertexIndex: 491, en: 'Mentolabial sulcus', zh: '颏唇沟' },
   mandibularAngle: { vertexIndex: 7459, en: 'Angle of the mandible', zh: '下颌角' },
