@@ -30,7 +30,7 @@ function readMarkdown(manifestId, { volumes, prepareSource = (source) => source 
   );
 }
 
-/** In daquan, U+3000 is a lost character unless it separates the items of a list. */
+/** In two editions, U+3000 is a lost character unless it separates the items of a list. */
 function markLostCharacters(source) {
   return source.replace(/(?<![穴）\u3000])\u3000+/g, (spaces) => '□'.repeat(spaces.length));
 }
@@ -51,7 +51,8 @@ const CHAPTER_READERS = {
   wendui: () => readMarkdown('wendui').flat(),
   daquan: () => readMarkdown('daquan', { prepareSource: markLostCharacters }).flat(),
   zisheng: readZisheng,
-  'zisheng-punctuated': () => readMarkdown('zisheng-punctuated').flat(),
+  'zisheng-punctuated': () =>
+    readMarkdown('zisheng-punctuated', { prepareSource: markLostCharacters }).flat(),
 };
 
 /**

@@ -49,7 +49,7 @@ export const CHEST_INDICATIONS = [
     id: 'chestFullness',
     nameEn: 'Chest fullness',
     nameZh: '胸满',
-    spellings: ['[胸膺]~[支榰肢]?[满闷胀]', '胸[中膈]?痞'],
+    spellings: ['胸中气满', '胸下满', '[胸膺]~[支榰肢]?[满闷胀]', '胸[中膈]?痞'],
     synonyms: ['chest tightness'],
   },
   { id: 'chestObstruction', nameEn: 'Chest obstruction', nameZh: '胸痹', spellings: ['胸痹'] },
@@ -71,7 +71,7 @@ export const CHEST_INDICATIONS = [
     id: 'ribSideFullness',
     nameEn: 'Rib-side fullness',
     nameZh: '胁胀',
-    spellings: ['[胁肋]下?~[支榰肢]?[满胀]'],
+    spellings: ['胁注满', '[胁肋]下?~[支榰肢]?[满胀]'],
   },
   {
     id: 'heartPain',
@@ -99,13 +99,18 @@ export const CHEST_INDICATIONS = [
     nameZh: '缺盆痛',
     spellings: ['缺盆中?[肿满]?痛'],
   },
-  { id: 'swollenArmpit', nameEn: 'Swollen armpit', nameZh: '腋肿', spellings: ['腋下?肿'] },
+  {
+    id: 'swollenArmpit',
+    nameEn: 'Swollen armpit',
+    nameZh: '腋肿',
+    spellings: ['掖下?肿', '腋下?肿'],
+  },
   { id: 'armpitPain', nameEn: 'Armpit pain', nameZh: '腋痛', spellings: ['腋下?~痛'] },
   { id: 'sighing', nameEn: 'Sighing', nameZh: '叹息', spellings: ['[太叹]息'] },
   {
     id: 'yawning',
     nameEn: 'Yawning',
     nameZh: '呵欠',
-    spellings: ['[数善喜多]欠', '欠[呿伸]', '呵欠'],
+    spellings: ['[数善喜多]欠', '欠[呿㰦伸]', '呵欠'],
   },
 ];

@@ -72,7 +72,7 @@ export const DIGESTION_INDICATIONS = [
     id: 'stomachPain',
     nameEn: 'Stomach pain',
     nameZh: '胃痛',
-    spellings: ['胃[脘管]?~痛', '脾痛', '心下~痛'],
+    spellings: ['胃[脘管]?~痛', '当心而痛', '脾痛', '心下~痛'],
     synonyms: ['epigastric pain'],
   },
   { id: 'stomachCold', nameEn: 'Stomach cold', nameZh: '胃寒', spellings: ['胃[中]?[虚]?[寒冷]'] },
@@ -87,7 +87,7 @@ export const DIGESTION_INDICATIONS = [
     id: 'epigastricFullness',
     nameEn: 'Epigastric fullness',
     nameZh: '心下痞满',
-    spellings: ['心下[坚痞胀]?[满痞坚]', '痞[满闷]', '中满'],
+    spellings: ['心下[坚痞胀]?[满痞坚]', '痞[满闷]', '(?<![胸腹肠心])中满'],
   },
   {
     id: 'abdominalPain',
@@ -100,19 +100,25 @@ export const DIGESTION_INDICATIONS = [
     id: 'lowerAbdominalPain',
     nameEn: 'Lower abdominal pain',
     nameZh: '小腹痛',
-    spellings: ['[小少]腹~痛', '脐下~痛'],
+    spellings: ['脐下[㽲疞]痛', '[小少]腹~痛', '脐下~痛'],
   },
   {
     id: 'painAroundTheNavel',
     nameEn: 'Pain around the navel',
     nameZh: '脐痛',
-    spellings: ['脐~痛', '痛[连绕]脐'],
+    spellings: ['脐下[㽲疞]痛', '脐~痛', '痛[连绕]脐'],
   },
   {
     id: 'abdominalDistension',
     nameEn: 'Abdominal distension',
     nameZh: '腹胀',
-    spellings: ['(?<![小少])[腹肚]~[䐜胪膨虚鼓支]?[胀满]', '胀满', '腹大'],
+    spellings: [
+      '腹中?气大?[胀满]',
+      '腹肿',
+      '(?<![小少])[腹肚]~[䐜胪膨虚鼓支]?[胀满]',
+      '(?<![腹胸胁中])胀满',
+      '(?<![小少])腹大',
+    ],
     synonyms: ['bloating'],
   },
   {
@@ -126,7 +132,7 @@ export const DIGESTION_INDICATIONS = [
     id: 'coldInTheAbdomen',
     nameEn: 'Cold in the abdomen',
     nameZh: '腹中寒',
-    spellings: ['腹中?[积]?[寒冷](?!热)', '寒中'],
+    spellings: ['肠中寒', '腹中?[积]?[寒冷](?!热)', '寒中'],
   },
   {
     id: 'abdominalDisorders',
@@ -177,6 +183,7 @@ export const DIGESTION_INDICATIONS = [
     nameEn: 'Constipation',
     nameZh: '便秘',
     spellings: [
+      '大便坚',
       '大小?便[秘闭艰坚干]?[难秘闭结涩燥]',
       '大小?便不[通利]',
       '不得大小?便',
@@ -231,7 +238,12 @@ export const DIGESTION_INDICATIONS = [
     spellings: ['[呕吐]脓?血'],
     synonyms: ['haematemesis', 'hematemesis'],
   },
-  { id: 'jaundice', nameEn: 'Jaundice', nameZh: '黄疸', spellings: ['疸', '黄[瘅胆]', '[身发]黄'] },
+  {
+    id: 'jaundice',
+    nameEn: 'Jaundice',
+    nameZh: '黄疸',
+    spellings: ['[目便]俱黄', '疸', '黄[瘅胆]', '[身发]黄'],
+  },
   {
     id: 'abdominalMasses',
     nameEn: 'Abdominal masses',

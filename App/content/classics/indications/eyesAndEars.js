@@ -1,5 +1,5 @@
 export const EYE_AND_EAR_INDICATIONS = [
-  { id: 'eyePain', nameEn: 'Eye pain', nameZh: '目痛', spellings: ['[目眼睛眦]~痛'] },
+  { id: 'eyePain', nameEn: 'Eye pain', nameZh: '目痛', spellings: ['目如脱', '[目眼睛眦]~痛'] },
   {
     id: 'redEyes',
     nameEn: 'Red eyes',
@@ -18,6 +18,8 @@ export const EYE_AND_EAR_INDICATIONS = [
     nameEn: 'Dim vision',
     nameZh: '视物不清',
     spellings: [
+      '视物不明',
+      '[目眼]暝',
       '[目眼视][视中]?不明',
       '[目眼][昏暗花瞑]',
       '䀮䀮',
@@ -65,7 +67,7 @@ export const EYE_AND_EAR_INDICATIONS = [
     id: 'upwardStaringEyes',
     nameEn: 'Upward-staring eyes',
     nameZh: '目上视',
-    spellings: ['戴[眼上]', '[目眼]上[视插]', '反视', '目反'],
+    spellings: ['目直视', '戴[眼上]', '[目眼]上[视插]', '反视', '目反'],
   },
   { id: 'yellowEyes', nameEn: 'Yellow eyes', nameZh: '目黄', spellings: ['[目眼][赤昏]?黄'] },
   { id: 'pterygium', nameEn: 'Pterygium', nameZh: '胬肉攀睛', spellings: ['[胬努]肉', '攀睛'] },
@@ -85,14 +87,14 @@ export const EYE_AND_EAR_INDICATIONS = [
     id: 'deafness',
     nameEn: 'Deafness',
     nameZh: '耳聋',
-    spellings: ['聋', '耳[闭塞]', '耳[不无]所?闻'],
+    spellings: ['重听', '聋', '耳[闭塞]', '耳[不无]所?闻'],
     synonyms: ['hearing loss'],
   },
   {
     id: 'tinnitus',
     nameEn: 'Tinnitus',
     nameZh: '耳鸣',
-    spellings: ['耳[中内聋痛]?[虚蝉]?鸣', '蝉[鸣噪]', '嘈嘈'],
+    spellings: ['䏆䏆', '耳[中内聋痛]?[虚蝉]?鸣', '蝉[鸣噪]', '嘈嘈'],
     synonyms: ['ringing ears'],
   },
   {

@@ -57,10 +57,16 @@ export const LIMB_INDICATIONS = [
     synonyms: ['contracture'],
   },
   {
+    id: 'inabilityToFlexAndExtend',
+    nameEn: 'Inability to flex and extend',
+    nameZh: '屈伸不利',
+    spellings: ['不[得能可]?(?:屈伸|伸屈)', '屈伸(?:不得|艰?难)', '难屈伸'],
+  },
+  {
     id: 'tremor',
     nameEn: 'Tremor',
     nameZh: '颤抖',
-    spellings: ['[手足臂][颤掉战]', '战掉', '动摇'],
+    spellings: ['[体俱]颤', '[手足臂][颤掉战]', '战掉', '动摇'],
     synonyms: ['shaking'],
   },
   {
@@ -99,6 +105,13 @@ export const LIMB_INDICATIONS = [
       '[臂肩]痛?难举',
     ],
   },
+  {
+    id: 'achingHeavyShoulderOrArm',
+    nameEn: 'Aching, heavy shoulder or arm',
+    nameZh: '肩臂酸重',
+    spellings: ['[肩臂肘]酸'],
+  },
+  { id: 'swollenArm', nameEn: 'Swollen arm', nameZh: '手臂肿', spellings: ['(?<!足)[手臂]红?肿'] },
   { id: 'armPain', nameEn: 'Arm pain', nameZh: '臂痛', spellings: ['[臂臑膊]~痛'] },
   {
     id: 'elbowPain',
@@ -135,7 +148,7 @@ export const LIMB_INDICATIONS = [
     id: 'handOrFingerPain',
     nameEn: 'Hand or finger pain',
     nameZh: '手指痛',
-    spellings: ['(?<!足)(?:手[五]?指|五指|手背|手)[节尽皆肿红]{0,3}痛(?=[^端]|$)'],
+    spellings: ['五指端尽痛', '(?<!足)(?:手[五]?指|五指|手背|手)[节尽皆肿红]{0,3}痛(?=[^端]|$)'],
   },
   {
     id: 'hotPalms',
@@ -147,14 +160,14 @@ export const LIMB_INDICATIONS = [
     id: 'backPain',
     nameEn: 'Back pain',
     nameZh: '背痛',
-    spellings: ['背~痛'],
+    spellings: ['(?<![手足脚])背~痛'],
     synonyms: ['upper back pain'],
   },
   {
     id: 'lowBackPain',
     nameEn: 'Low back pain',
     nameZh: '腰痛',
-    spellings: ['腰~痛'],
+    spellings: ['腰髋痛', '腰~痛'],
     synonyms: ['lumbago', 'lower back pain', 'backache'],
   },
   {
@@ -169,7 +182,7 @@ export const LIMB_INDICATIONS = [
     id: 'inabilityToBend',
     nameEn: 'Inability to bend',
     nameZh: '不能俯仰',
-    spellings: ['不[得可能]以?俯仰', '难[以]?俯仰'],
+    spellings: ['俯仰不得', '不[得可能]以?俯仰', '难[以]?俯仰'],
   },
   { id: 'sacralPain', nameEn: 'Sacral pain', nameZh: '骶尾痛', spellings: ['[尻骶臀]~痛'] },
   {
@@ -244,9 +257,13 @@ export const LIMB_INDICATIONS = [
     nameEn: 'Difficulty walking',
     nameZh: '行走困难',
     spellings: [
+      '不能移步',
+      '举步艰难',
       '不[能得可]以?[行步](?![气血])',
       '行步[苦]?[艰难]',
-      '难[行移]',
+      '难行',
+      '[足步]难移',
+      '难移步',
       '步难',
       '不[得能]履地',
     ],

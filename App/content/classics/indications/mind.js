@@ -3,7 +3,7 @@ export const MIND_INDICATIONS = [
     id: 'mania',
     nameEn: 'Mania',
     nameZh: '狂证',
-    spellings: ['狂(?![言语犬])'],
+    spellings: ['弃衣而走', '登高而歌', '狂(?![言语犬])'],
     synonyms: ['madness'],
   },
   {
@@ -30,7 +30,7 @@ export const MIND_INDICATIONS = [
     id: 'convulsions',
     nameEn: 'Convulsions',
     nameZh: '抽搐',
-    spellings: ['瘈[疭纵]', '[瘛瘈](?!脉)', '搐'],
+    spellings: ['瘈[疭纵]', '[瘛瘈](?![脉痛])', '搐(?!〇)'],
     synonyms: ['spasms'],
   },
   {
@@ -85,7 +85,7 @@ export const MIND_INDICATIONS = [
     id: 'forgetfulness',
     nameEn: 'Forgetfulness',
     nameZh: '健忘',
-    spellings: ['[健善喜多]忘'],
+    spellings: ['忘前失后', '[健善喜多]忘'],
     synonyms: ['poor memory'],
   },
   {

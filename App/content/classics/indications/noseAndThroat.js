@@ -87,7 +87,7 @@ export const NOSE_AND_THROAT_INDICATIONS = [
     id: 'inabilityToSpeak',
     nameEn: 'Inability to speak',
     nameZh: '不能言语',
-    spellings: ['不[能得][言语]', '不语', '言语[謇蹇]涩', '难言'],
+    spellings: ['[舌肿]难言', '不[能得][言语]', '不语', '言语[謇蹇]涩'],
     synonyms: ['aphasia'],
   },
   { id: 'stiffTongue', nameEn: 'Stiff tongue', nameZh: '舌强', spellings: ['舌本?[强急]', '舌卷'] },
@@ -105,7 +105,7 @@ export const NOSE_AND_THROAT_INDICATIONS = [
     id: 'badBreath',
     nameEn: 'Bad breath',
     nameZh: '口臭',
-    spellings: ['口[中]?[腥]?臭', '口气'],
+    spellings: ['臭不可近', '口[中]?[腥]?臭', '口气'],
     synonyms: ['halitosis'],
   },
   {

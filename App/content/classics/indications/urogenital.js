@@ -16,7 +16,7 @@ export const UROGENITAL_INDICATIONS = [
     id: 'strangury',
     nameEn: 'Strangury',
     nameZh: '淋证',
-    spellings: ['(?<![头汗淋])淋(?![漓淋洗])'],
+    spellings: ['(?<![头汗淋])淋(?![漓淋洗沥])', '小便淋'],
     synonyms: ['painful urination'],
   },
   {
@@ -130,7 +130,7 @@ export const UROGENITAL_INDICATIONS = [
     id: 'irregularMenstruation',
     nameEn: 'Irregular menstruation',
     nameZh: '月经不调',
-    spellings: ['[月经][事水脉经候]不[调匀利时]', '经不调'],
+    spellings: ['月不调', '[月经][事水脉经候]不[调匀利时]', '经不调'],
     synonyms: ['period'],
   },
   {
@@ -171,7 +171,7 @@ export const UROGENITAL_INDICATIONS = [
     id: 'infertility',
     nameEn: 'Infertility',
     nameZh: '不孕',
-    spellings: ['[绝无]子', '不孕', '绝[嗣孕]', '不成孕', '不[受字]胎'],
+    spellings: ['绝产', '断绪', '[绝无]子', '不孕', '绝[嗣孕]', '不成孕', '不[受字]胎'],
     synonyms: ['sterility'],
   },
   { id: 'uterineProlapse', nameEn: 'Uterine prolapse', nameZh: '阴挺', spellings: ['阴挺(?!长)'] },
@@ -186,7 +186,7 @@ export const UROGENITAL_INDICATIONS = [
     id: 'retainedPlacenta',
     nameEn: 'Retained placenta',
     nameZh: '胞衣不下',
-    spellings: ['[胞胎]衣?不[下出]'],
+    spellings: ['(?<!死)[胞胎]衣?不[下出]', '胞衣'],
   },
   {
     id: 'retainedDeadFoetus',

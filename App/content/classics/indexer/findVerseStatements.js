@@ -1,0 +1,116 @@
+import { selectMentions } from './scanText.js';
+import { hasSymptom } from './tagIndications.js';
+
+const LINE_PATTERN = /(?:[^，。；？！\n\u3000（）]|(?<=[^，。；？！\n）])（·*）)+[，。；？！]?/g;
+const PREDICATE_PATTERN = /^(?!治疸)[治疗医除能善驱可最专住主为理]/;
+const OWN_TOPIC_PATTERN = /[手足脚腿头目眼耳鼻口舌胸腹脐肩背腰胁脾胃肾肝肺心血积胎妇儿孕]|气[滞冲]/;
+const ADDITION_PATTERN = /^(?:[更又再加次后兼]|未愈)/;
+// Lines of the rhapsodies that look like half of a pair, but are complete.
+const COMPLETE_LINE_PATTERN = /再三用心|之难移|慎其妄施|宣[导通]于|开通于|[主收]乎/;
+const MAX_COMPLAINT_LINE_COUNT = 3;
+
+function splitLines({ maskedText }) {
+  const lines = [];
+  for (const { 0: text, index: start } of maskedText.matchAll(LINE_PATTERN)) {
+    if (text.startsWith('·')) continue;
+    const previous = lines.at(-1);
+    const isAdjacent = previous !== undefined && start - previous.end <= 1;
+    lines.push({
+      text,
+      start,
+      end: start + text.length,
+      hasName: text.includes('〇'),
+      hasSymptom: hasSymptom(text),
+      isAdjacent,
+      isSecondOfCouplet: isAdjacent && !previous.isSecondOfCouplet && !previous.text.endsWith('。'),
+    });
+  }
+  return lines;
+}
+
+const getRange = (lines) => ({ start: lines[0].start, end: lines.at(-1).end });
+
+function createStatement(scan, lines) {
+  const passage = getRange(lines);
+  const symptomLines = lines.filter((line) => line.hasSymptom);
+  return {
+    kind: 'verse',
+    passage,
+    clause: symptomLines.length > 0 ? getRange(symptomLines) : null,
+    mentions: selectMentions(scan, passage.start, passage.end),
+  };
+}
+
+const isNameOnly = (line) => line?.hasName && !line.hasSymptom;
+const isSymptomOnly = (line) => line?.hasSymptom && !line.hasName;
+
+/** Returns whether `line` names points for the complaint in `nextLine`, which ends its couplet. */
+function isLeadingNameLine(line, nextLine, lineAfter) {
+  return (
+    isNameOnly(line) &&
+    isSymptomOnly(nextLine) &&
+    nextLine.isSecondOfCouplet &&
+    (PREDICATE_PATTERN.test(nextLine.text) || !lineAfter?.hasName)
+  );
+}
+
+function isContinuation(group, line, hasLongLists) {
+  if (group.length === 0 || !line.isAdjacent) return false;
+  if (!group.some(({ hasName }) => hasName)) {
+    if (isNameOnly(line)) return true;
+    const isComplaint = line.isSecondOfCouplet || isSymptomOnly(line);
+    return isComplaint && group.length < MAX_COMPLAINT_LINE_COUNT;
+  }
+  return (
+    isNameOnly(line) &&
+    !OWN_TOPIC_PATTERN.test(line.text) &&
+    (hasLongLists || line.isSecondOfCouplet || ADDITION_PATTERN.test(line.text))
+  );
+}
+
+/**
+ * Returns the statements of a song in couplets. A complaint applies to the names that follow it in
+ * its couplet or are added to them, and with `hasLongLists` to every following line of names.
+ */
+export function findSongStatements(scan, { hasLongLists = false }) {
+  const lines = splitLines(scan);
+  const groups = [];
+  let group = [];
+  for (let index = 0; index < lines.length; index++) {
+    const line = lines[index];
+    const isAwaitingNames = group.length > 0 && !group.some(({ hasName }) => hasName);
+    if (!isAwaitingNames && isLeadingNameLine(...lines.slice(index, index + 3))) {
+      groups.push([line, lines[++index]]);
+      group = [];
+    } else if (isContinuation(group, line, hasLongLists)) {
+      group.push(line);
+    } else {
+      group = line.hasSymptom ? [line] : [];
+      if (line.hasSymptom) groups.push(group);
+    }
+  }
+  return groups.map((groupLines) => createStatement(scan, groupLines));
+}
+
+/**
+ * Returns the statements of a rhapsody in parallel prose, where a line of names and a line of
+ * complaints form a pair in either order. With `hasReliableMarks`, a pair never spans 。 or ；.
+ */
+export function findRhapsodyStatements(scan, { hasReliableMarks = false }) {
+  const groups = [];
+  let pending = null;
+  for (const line of splitLines(scan)) {
+    const isPredicate = !line.hasName && PREDICATE_PATTERN.test(line.text);
+    const isPair = pending && (pending.hasName ? !line.hasName : isNameOnly(line));
+    if (isPair) groups.push([pending, line]);
+    else if (line.hasName && line.hasSymptom) groups.push([line]);
+    else if (isPredicate && groups.at(-1)?.at(-1).end === line.start) groups.at(-1).push(line);
+
+    const isComplete =
+      groups.at(-1)?.at(-1) === line ||
+      COMPLETE_LINE_PATTERN.test(line.text) ||
+      (hasReliableMarks && /[。；]$/.test(line.text));
+    pending = isComplete ? null : line;
+  }
+  return groups.map((groupLines) => createStatement(scan, groupLines));
+}
