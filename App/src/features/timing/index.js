@@ -1,0 +1,1 @@
+export { TimingScreen } from './TimingScreen';
