@@ -5,7 +5,7 @@ import { DoubleSide, Ray, Vector3 } from 'three';
 import { unpackBuffers } from '../src/domain/binary/bufferArchive';
 import { MAX_ELEVATION, ORBIT_DISTANCE, SIGHT_LINE_OFFSET } from '../src/domain/geometry/orbit';
 import { HOME_POSE } from '../src/scene/camera/poses';
-import { createView, getUnobscuredRect } from '../src/scene/camera/view';
+import { createView, projectPosition } from '../src/scene/camera/view';
 import { createSceneModel } from '../src/scene/model/sceneModel';
 
 export const TABLET_VIEWPORT = {
@@ -55,11 +55,6 @@ export function viewArbitrary(model) {
     .map(([pose, viewport]) => createView(pose, viewport));
 }
 
-export function getRectCenter(viewport) {
-  const { x, y, width, height } = getUnobscuredRect(viewport);
-  return { x: x + width / 2, y: y + height / 2 };
-}
-
 /** The reference for occlusion: whether any skin lies between the camera and `marker`. */
 export function isHiddenFromEye({ eye }, { bvh }, { position, normal, isConcealed }) {
   const toEye = new Vector3().subVectors(eye, position);
@@ -67,4 +62,18 @@ export function isHiddenFromEye({ eye }, { bvh }, { position, normal, isConceale
   const end = position.clone().addScaledVector(normal, SIGHT_LINE_OFFSET);
   const ray = new Ray(eye).lookAt(end);
   return bvh.raycast(ray, DoubleSide).some((hit) => hit.distance < eye.distanceTo(end));
+}
+
+/** The reference for picks and hints: tests every marker, and keeps the nearer side of each point. */
+export function listVisibleByDistance(view, model, screenPoint, radius) {
+  const entries = model.markers
+    .map((marker) => {
+      const { x, y } = projectPosition(view, marker.position);
+      return { marker, distance: Math.hypot(x - screenPoint.x, y - screenPoint.y) };
+    })
+    .filter(({ marker, distance }) => distance <= radius && !isHiddenFromEye(view, model, marker))
+    .sort((a, b) => a.distance - b.distance);
+  return entries.filter(
+    (entry) => entry === entries.find(({ marker }) => marker.code === entry.marker.code),
+  );
 }

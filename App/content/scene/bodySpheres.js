@@ -32,16 +32,36 @@ function fitSphere(bvh, { position, normal }, radius) {
     !bvh.intersectsSphere(new Sphere(center, radius * MIN_CLEARANCE_RATIO));
   if (!doesFit && radius > RADII_METRES.at(-1)) return null;
   // The margin lets one sphere cover a whole patch of skin.
-  return new Sphere(center, radius + 0.005 + 0.08 * radius);
+  const sphere = new Sphere(center, radius + 0.005 + 0.08 * radius);
+  return Object.assign(sphere, { innerRadius: radius * MIN_CLEARANCE_RATIO });
+}
+
+/** Drops each sphere whose `samples` all lie in other spheres too. */
+function removeRedundantSpheres(spheres, samples) {
+  const coveredSamples = spheres.map((sphere) =>
+    samples.filter(({ position }) => sphere.containsPoint(position)),
+  );
+  const coverCounts = new Map();
+  const addToCounts = (covered, change) =>
+    covered.forEach((sample) => coverCounts.set(sample, (coverCounts.get(sample) ?? 0) + change));
+  coveredSamples.forEach((covered) => addToCounts(covered, 1));
+
+  return spheres.filter((_, index) => {
+    const isNeeded = coveredSamples[index].some((sample) => coverCounts.get(sample) === 1);
+    if (!isNeeded) addToCounts(coveredSamples[index], -1);
+    return isNeeded;
+  });
 }
 
 /**
- * Covers the skin with a few hundred spheres, largest first, as `[x, y, z, radius, ...]`. The app
- * projects them to find the silhouette, which would take too long with the mesh.
+ * Covers the skin with a few hundred spheres, largest first, as `[x, y, z, radius, innerRadius,
+ * ...]`; within `innerRadius` a sphere lies inside the body. The app projects them to find the
+ * silhouette, which would take too long with the mesh.
  */
 export function fitBodySpheres({ arrays, bvh }) {
   const spheres = [];
-  let uncoveredSamples = sampleSkin(arrays);
+  const samples = sampleSkin(arrays);
+  let uncoveredSamples = samples;
   for (const radius of RADII_METRES) {
     const isUncovered = ({ position }) => !spheres.some((sphere) => sphere.containsPoint(position));
     for (const sample of uncoveredSamples) {
@@ -52,10 +72,10 @@ export function fitBodySpheres({ arrays, bvh }) {
   }
 
   return Float32Array.from(
-    spheres.flatMap(({ center, radius }) => {
+    removeRedundantSpheres(spheres, samples).flatMap(({ center, radius, innerRadius }) => {
       const isOnMidline = Math.abs(center.x) < MIDLINE_TOLERANCE_METRES;
       const centers = isOnMidline ? [center] : [center, mirrorVector(center)];
-      return centers.flatMap((position) => [...position.toArray(), radius]);
+      return centers.flatMap((position) => [...position.toArray(), radius, innerRadius]);
     }),
   );
 }

@@ -6,11 +6,11 @@ import {
   frameMarkerWith,
   frameRegion,
   frameSide,
-  revealPosition,
+  keepMarkerClear,
 } from './camera/framing';
 import { zoomBy } from './camera/manipulation';
 import { deserializeCamera, HOME_POSE, serializeCamera } from './camera/poses';
-import { getMetresPerDp, isInsideRect, projectPosition } from './camera/view';
+import { getMetresPerDp, projectPosition } from './camera/view';
 import { createSignal } from './createSignal';
 import { raycastScreenPoint } from './picking/visibility';
 
@@ -68,14 +68,12 @@ export function createViewportController() {
       pendingFlight = null;
     },
 
-    /** Applies `viewport`, and pans if that would put `selectedMarker` under a panel. */
+    /** Applies `viewport`, and moves the camera if that would put `selectedMarker` under a panel. */
     setViewport(viewport, selectedMarker) {
       const previousView = rig.getFinalView();
       rig.setViewport(viewport);
-      if (!selectedMarker) return;
-      const { position } = selectedMarker;
-      if (!isInsideRect(projectPosition(previousView, position), previousView.rect)) return;
-      const pose = revealPosition(rig.getFinalView(), position);
+      const pose =
+        selectedMarker && keepMarkerClear(previousView, rig.getFinalView(), model, selectedMarker);
       if (pose) rig.flyTo(pose);
     },
 

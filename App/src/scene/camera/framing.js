@@ -14,6 +14,7 @@ const MAX_KEPT_ZOOM_RATIO = 2;
 const METRES_PER_RADIAN = 0.25;
 const SAME_COST_TOLERANCE = 1e-4;
 const REVEAL_MARGIN_DP = 32;
+const MIN_KEPT_SCALE_RATIO = 0.75;
 const GUIDE_MARGIN_RATIO = 1.35;
 
 /** Returns the marker of `markers` that takes the least camera movement; the left one on a tie. */
@@ -72,7 +73,7 @@ export function frameSide(view, model, side) {
 }
 
 /** Returns the pose that pans `position` into the unobscured rectangle, or null if it is there. */
-export function revealPosition(view, position) {
+function revealPosition(view, position) {
   const { rect } = view;
   const projection = projectPosition(view, position);
   if (isInsideRect(projection, rect, REVEAL_MARGIN_DP)) return null;
@@ -85,4 +86,15 @@ export function revealPosition(view, position) {
       y: clampInside(projection.y, rect.y, rect.height),
     }),
   );
+}
+
+/**
+ * Returns the pose that keeps the selected `marker` clear of the panels after the viewport has
+ * changed, or null if the camera can stay. Where a panel would shrink the body, it moves in instead.
+ */
+export function keepMarkerClear(previousView, view, model, marker) {
+  if (!isInsideRect(projectPosition(previousView, marker.position), previousView.rect)) return null;
+  return view.focalLengthDp < previousView.focalLengthDp * MIN_KEPT_SCALE_RATIO
+    ? frameMarker(view, model, marker)
+    : revealPosition(view, marker.position);
 }

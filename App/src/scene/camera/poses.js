@@ -90,7 +90,7 @@ export function keepBodyInView(pose, viewport, spheres) {
     const offsetX = clamp(x, center.x - halfWidth, center.x + halfWidth) - x;
     const offsetY = clamp(y, center.y - halfHeight, center.y + halfHeight) - y;
     const offsetLength = Math.hypot(offsetX, offsetY);
-    const gap = offsetLength - (sphere.radius * focalLengthDp) / depth;
+    const gap = offsetLength - (sphere.innerRadius * focalLengthDp) / depth;
     if (gap <= 0) return pose;
     if (gap < nearest.gap) {
       const fraction = gap / offsetLength;

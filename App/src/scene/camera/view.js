@@ -12,7 +12,7 @@ const DEPTH_MARGIN_METRES = 0.25;
 
 export const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
-export function getUnobscuredRect({ width, height, insets }) {
+function getUnobscuredRect({ width, height, insets }) {
   return {
     x: insets.left,
     y: insets.top,

@@ -36,7 +36,7 @@ function createTickLine({ position, normal }, path) {
   );
 }
 
-function createRuler({ path, normals, ticks, measuredRange, cun }, isMirrored) {
+function createRuler({ path, normals, ticks, measuredRange, cun, fraction }, isMirrored) {
   const sites = path.map((position, index) => createSite(position, normals[index], isMirrored));
   const measuredSites = sites.slice(Math.min(...measuredRange), Math.max(...measuredRange) + 1);
   const tickLines = ticks.map(({ position, normal }) =>
@@ -44,6 +44,7 @@ function createRuler({ path, normals, ticks, measuredRange, cun }, isMirrored) {
   );
   return {
     cun,
+    fraction,
     measuredSites,
     polylines: [
       createPolyline(sites, 'ruler'),
@@ -66,13 +67,11 @@ export function createGuide(definition, { isMirrored, language, formatCun }) {
   }));
   const landmarks = marks.filter(({ kind }) => kind === 'landmark');
   const levels = marks.filter(({ kind }) => kind === 'level');
-  const measurements = rulers
-    .filter(({ cun }) => cun > 0)
-    .map(({ cun, measuredSites }) => ({
-      ...measuredSites[Math.floor(measuredSites.length / 2)],
-      kind: 'measurement',
-      text: formatCun(cun),
-    }));
+  const measurements = rulers.map(({ cun, fraction, measuredSites }) => ({
+    ...measuredSites[Math.floor(measuredSites.length / 2)],
+    kind: 'measurement',
+    text: fraction ?? formatCun(cun),
+  }));
 
   return {
     polylines: [

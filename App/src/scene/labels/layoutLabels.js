@@ -101,7 +101,8 @@ function isNearLabelled({ x, y }, labels) {
 function addPointLabels(labels, candidates, placer, { view, model, options }) {
   const limit = getLabelLimit(view);
   const labelledCodes = new Set([options.selectedMarker?.code]);
-  const canCoverSkin = view.pose.zoom >= MIN_ZOOM_FOR_SKIN_LABELS;
+  const canCoverSkin =
+    view.pose.zoom >= MIN_ZOOM_FOR_SKIN_LABELS && options.guideNotes.length === 0;
   let attemptCount = 0;
 
   const isFull = () => labels.length >= limit || attemptCount >= limit + SPARE_ATTEMPT_COUNT;
@@ -136,11 +137,12 @@ function addPointLabels(labels, candidates, placer, { view, model, options }) {
 export function layoutLabels(view, model, options) {
   const { areNamesHidden, highlightedMeridianId, obstacles } = options;
   const candidates = listCandidates(view, options);
-  const anchors = candidates.map(({ anchor }) => anchor);
+  const requiredRequests = listRequiredRequests(view, model, options);
+  const anchors = [...requiredRequests, ...candidates].map(({ anchor }) => anchor);
   const placer = createLabelPlacer(view, model.spheres, anchors, obstacles);
 
   const labels = [];
-  for (const request of listRequiredRequests(view, model, options)) {
+  for (const request of requiredRequests) {
     const placement = placer.findAnyPlacement(request);
     if (!placement) continue;
     placer.occupy(placement);

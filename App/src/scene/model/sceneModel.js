@@ -3,6 +3,8 @@ import { MeshBVH } from 'three-mesh-bvh';
 import { getPoint, getPointCategoryTypes } from '../../domain/atlas';
 import { getSerializedBvh } from '../../domain/binary/bodyArchive';
 
+const SPHERE_STRIDE = 5;
+
 function createSurface(archive) {
   const geometry = new BufferGeometry()
     .setAttribute('position', new BufferAttribute(archive.arrays.position, 3))
@@ -34,9 +36,10 @@ function groupByCode(markers) {
 }
 
 function createSpheres(values) {
-  return Array.from({ length: values.length / 4 }, (_, index) => ({
-    center: new Vector3().fromArray(values, index * 4),
-    radius: values[index * 4 + 3],
+  return Array.from({ length: values.length / SPHERE_STRIDE }, (_, index) => ({
+    center: new Vector3().fromArray(values, index * SPHERE_STRIDE),
+    radius: values[index * SPHERE_STRIDE + 3],
+    innerRadius: values[index * SPHERE_STRIDE + 4],
   }));
 }
 
