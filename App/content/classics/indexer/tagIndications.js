@@ -5,7 +5,7 @@ const BODY_PARTS =
 const QUALIFIERS = '相引俱皆尽卒暴强急酸肿胀满冷热寒切刺绞挛拘麻痹重赤红烦坚痛疞';
 const GAP = `(?:[${BODY_PARTS}]{0,3}(?:[内外前后]廉?|[中间])?[${QUALIFIERS}]{0,2})`;
 const NEGATION = '(?<![不无未非勿莫]|不[得能可甚知]|不[发作生])';
-const SYMPTOM_PATTERN = /[痛肿痹胀满疮挛痒酸闷疝虚寒热冷]/;
+const SYMPTOM_PATTERN = /[痛肿痹胀满疮挛痒酸闷疝虚寒热冷吐唾]/;
 
 const MATCHERS = INDICATIONS.map(({ id, spellings }) => ({
   id,

@@ -18,7 +18,7 @@ export const CHEST_INDICATIONS = [
     id: 'risingQi',
     nameEn: 'Rising qi',
     nameZh: '上气',
-    spellings: ['(?<![以已])上气(?!不足)', '逆气', '气逆', '气上(?![下])'],
+    spellings: ['(?<![以已])上气(?!不足)', '逆气', '气逆', '气上(?!下)'],
   },
   {
     id: 'shortnessOfBreath',
@@ -32,7 +32,7 @@ export const CHEST_INDICATIONS = [
     id: 'coughingBlood',
     nameEn: 'Coughing blood',
     nameZh: '咳血',
-    spellings: ['[咳唾咯嗽][唾]?脓?血', '唾红', '痰血'],
+    spellings: ['[咳唾咯嗽]唾?[脓有]?血', '唾红', '痰血'],
     synonyms: ['haemoptysis', 'hemoptysis'],
   },
   {
@@ -57,7 +57,7 @@ export const CHEST_INDICATIONS = [
     id: 'heatInTheChest',
     nameEn: 'Heat in the chest',
     nameZh: '胸中热',
-    spellings: ['胸中?[烦]?热'],
+    spellings: ['胸中?烦?热'],
   },
   { id: 'chestBinding', nameEn: 'Chest binding', nameZh: '结胸', spellings: ['结胸', '胸结'] },
   {
@@ -84,13 +84,13 @@ export const CHEST_INDICATIONS = [
     id: 'palpitations',
     nameEn: 'Palpitations',
     nameZh: '心悸',
-    spellings: ['悸', '怔[忡忪]', '心[中下]?[澹憺]{2}', '心[中]?惕惕'],
+    spellings: ['悸', '怔[忡忪]', '心[中下]?[澹憺]{2}', '心中?惕惕'],
   },
   {
     id: 'vexation',
     nameEn: 'Vexation',
     nameZh: '心烦',
-    spellings: ['心中?[热]?烦', '烦[心闷满躁乱冤]', '心[中]?闷', '虚烦', '懊憹'],
+    spellings: ['心中?热?烦', '烦[心闷满躁乱冤]', '心中?闷', '虚烦', '懊憹'],
     synonyms: ['restlessness', 'irritability'],
   },
   {

@@ -59,14 +59,14 @@ export const DIGESTION_INDICATIONS = [
     id: 'indigestion',
     nameEn: 'Indigestion',
     nameZh: '消化不良',
-    spellings: ['[食谷]饮?不消?[化消]', '不[能]?消化', '宿食', '谷以不消', '食而难化', '食积'],
+    spellings: ['[食谷]饮?不消?[化消]', '不能?消化', '宿食', '谷以不消', '食而难化', '食积'],
     synonyms: ['dyspepsia'],
   },
   {
     id: 'constantHunger',
     nameEn: 'Constant hunger',
     nameZh: '善饥',
-    spellings: ['[善喜易]饥', '消谷', '[多]食[多]?身瘦'],
+    spellings: ['[善喜易]饥', '消谷', '多食多?身瘦'],
   },
   {
     id: 'stomachPain',
@@ -75,13 +75,13 @@ export const DIGESTION_INDICATIONS = [
     spellings: ['胃[脘管]?~痛', '当心而痛', '脾痛', '心下~痛'],
     synonyms: ['epigastric pain'],
   },
-  { id: 'stomachCold', nameEn: 'Stomach cold', nameZh: '胃寒', spellings: ['胃[中]?[虚]?[寒冷]'] },
+  { id: 'stomachCold', nameEn: 'Stomach cold', nameZh: '胃寒', spellings: ['胃中?虚?[寒冷]'] },
   { id: 'stomachHeat', nameEn: 'Stomach heat', nameZh: '胃热', spellings: ['胃中?热'] },
   {
     id: 'spleenAndStomachWeakness',
     nameEn: 'Spleen and stomach weakness',
     nameZh: '脾胃虚弱',
-    spellings: ['脾胃?[虚弱]', '胃[气]?[虚弱]', '胃气不足', '内伤脾胃'],
+    spellings: ['脾胃?[虚弱]', '胃气?[虚弱]', '胃气不足', '内伤脾胃'],
   },
   {
     id: 'epigastricFullness',
@@ -113,8 +113,8 @@ export const DIGESTION_INDICATIONS = [
     nameEn: 'Abdominal distension',
     nameZh: '腹胀',
     spellings: [
-      '腹中?气大?[胀满]',
-      '腹肿',
+      '(?<![小少])腹中?气大?[胀满]',
+      '(?<![小少])腹肿',
       '(?<![小少])[腹肚]~[䐜胪膨虚鼓支]?[胀满]',
       '(?<![腹胸胁中])胀满',
       '(?<![小少])腹大',
@@ -127,12 +127,12 @@ export const DIGESTION_INDICATIONS = [
     nameZh: '小腹胀满',
     spellings: ['[小少]腹~[胀满肿]'],
   },
-  { id: 'hardAbdomen', nameEn: 'Hard abdomen', nameZh: '腹坚', spellings: ['腹[中]?[坚硬]'] },
+  { id: 'hardAbdomen', nameEn: 'Hard abdomen', nameZh: '腹坚', spellings: ['腹中?[坚硬]'] },
   {
     id: 'coldInTheAbdomen',
     nameEn: 'Cold in the abdomen',
     nameZh: '腹中寒',
-    spellings: ['肠中寒', '腹中?[积]?[寒冷](?!热)', '寒中'],
+    spellings: ['肠中寒', '腹中?积?[寒冷](?!热)', '寒中'],
   },
   {
     id: 'abdominalDisorders',
@@ -202,7 +202,7 @@ export const DIGESTION_INDICATIONS = [
     id: 'bloodInTheStool',
     nameEn: 'Blood in the stool',
     nameZh: '便血',
-    spellings: ['(?<!小)便[下]?血', '[下泻]血', '肠风'],
+    spellings: ['(?<!小)便下?血', '[下泻]血', '肠风'],
   },
   {
     id: 'haemorrhoids',
@@ -215,7 +215,7 @@ export const DIGESTION_INDICATIONS = [
     id: 'rectalProlapse',
     nameEn: 'Rectal prolapse',
     nameZh: '脱肛',
-    spellings: ['脱肛', '肛[门]?脱'],
+    spellings: ['脱肛', '肛门?脱'],
   },
   {
     id: 'intestinalAbscess',

@@ -23,7 +23,7 @@ export const EYE_AND_EAR_INDICATIONS = [
       '[目眼视][视中]?不明',
       '[目眼][昏暗花瞑]',
       '䀮䀮',
-      '目[中]?漠漠',
+      '目中?漠漠',
       '目?无所见',
       '不能远视',
       '眼发花',
@@ -35,7 +35,7 @@ export const EYE_AND_EAR_INDICATIONS = [
     id: 'nightBlindness',
     nameEn: 'Night blindness',
     nameZh: '夜盲',
-    spellings: ['雀目', '[昏]?夜无[所]?见', '不能夜视'],
+    spellings: ['雀目', '昏?夜无所?见', '不能夜视'],
   },
   {
     id: 'cloudedEye',
@@ -108,6 +108,6 @@ export const EYE_AND_EAR_INDICATIONS = [
     id: 'earDischarge',
     nameEn: 'Ear discharge',
     nameZh: '聤耳',
-    spellings: ['聤耳', '耳[中]?[有出]脓', '耳生疮'],
+    spellings: ['聤耳', '耳中?[有出]脓', '耳生疮'],
   },
 ];

@@ -3,7 +3,7 @@ export const GENERAL_INDICATIONS = [
     id: 'fever',
     nameEn: 'Fever',
     nameZh: '发热',
-    spellings: ['[身发壮大烦暴]热', '热病', '身[体]?[大微]?热', '余热', '温病'],
+    spellings: ['[身发壮大烦暴]热', '热病', '身体?[大微]?热', '余热', '温病'],
     synonyms: ['febrile disease'],
   },
   {
@@ -34,7 +34,7 @@ export const GENERAL_INDICATIONS = [
     id: 'commonCold',
     nameEn: 'Common cold',
     nameZh: '伤风',
-    spellings: ['(?<!破)伤风', '感[风]?[寒冒]'],
+    spellings: ['(?<!破)伤风', '感风?[寒冒]'],
   },
   {
     id: 'malarialFever',
@@ -99,7 +99,7 @@ export const GENERAL_INDICATIONS = [
     id: 'faintOrAbsentPulse',
     nameEn: 'Faint or absent pulse',
     nameZh: '脉微欲绝',
-    spellings: ['脉[微]?[绝]', '脉不[至出]', '无脉'],
+    spellings: ['脉微?绝', '脉不[至出]', '无脉'],
   },
   { id: 'bloodStasis', nameEn: 'Blood stasis', nameZh: '瘀血', spellings: ['[瘀恶]血'] },
   {
@@ -158,16 +158,16 @@ export const GENERAL_INDICATIONS = [
     id: 'cinnabarRash',
     nameEn: 'Cinnabar rash',
     nameZh: '丹毒',
-    spellings: ['丹毒', '[赤]?游风'],
+    spellings: ['丹毒', '赤?游风'],
     synonyms: ['erysipelas'],
   },
   {
     id: 'dogOrSnakeBite',
     nameEn: 'Dog or snake bite',
     nameZh: '犬蛇咬伤',
-    spellings: ['[犬蛇][所]?[伤咬啮]'],
+    spellings: ['[犬蛇]所?[伤咬啮]'],
   },
-  { id: 'drowning', nameEn: 'Drowning', nameZh: '溺水', spellings: ['溺[水]?死'] },
+  { id: 'drowning', nameEn: 'Drowning', nameZh: '溺水', spellings: ['溺水?死'] },
   {
     id: 'harmFromAlcohol',
     nameEn: 'Harm from alcohol',

@@ -53,7 +53,7 @@ export const LIMB_INDICATIONS = [
     id: 'tightSinews',
     nameEn: 'Tight sinews',
     nameZh: '筋挛',
-    spellings: ['筋[脉]?[拘]?[挛急]', '拘[挛急]'],
+    spellings: ['筋脉?拘?[挛急]', '拘[挛急]'],
     synonyms: ['contracture'],
   },
   {
@@ -75,7 +75,7 @@ export const LIMB_INDICATIONS = [
     nameZh: '四肢厥冷',
     spellings: [
       '四[肢支]?[厥逆]',
-      '手[足]?[逆厥]?[冷清寒](?!热)',
+      '手足?[逆厥]?[冷清寒](?!热)',
       '手足厥',
       '厥[逆冷]',
       '逆冷',
@@ -86,7 +86,7 @@ export const LIMB_INDICATIONS = [
     id: 'swollenLimbs',
     nameEn: 'Swollen limbs',
     nameZh: '四肢肿',
-    spellings: ['四[肢支][俱暴浮虚面目]{0,3}肿', '手足[浮]?肿'],
+    spellings: ['四[肢支][俱暴浮虚面目]{0,3}肿', '手足浮?肿'],
   },
   {
     id: 'shoulderPain',
@@ -142,19 +142,19 @@ export const LIMB_INDICATIONS = [
     id: 'fingerSpasm',
     nameEn: 'Finger spasm',
     nameZh: '手指拘挛',
-    spellings: ['(?<!足)[手指][指]?[拘筋]?[挛掣]', '五指不[伸便]', '指不[能得可]屈?伸'],
+    spellings: ['(?<!足)[手指]指?[拘筋]?[挛掣]', '五指不[伸便]', '指不[能得可]屈?伸'],
   },
   {
     id: 'handOrFingerPain',
     nameEn: 'Hand or finger pain',
     nameZh: '手指痛',
-    spellings: ['五指端尽痛', '(?<!足)(?:手[五]?指|五指|手背|手)[节尽皆肿红]{0,3}痛(?=[^端]|$)'],
+    spellings: ['五指端尽痛', '(?<!足)(?:手五?指|五指|手背|手)[节尽皆肿红]{0,3}痛(?=[^端]|$)'],
   },
   {
     id: 'hotPalms',
     nameEn: 'Hot palms',
     nameZh: '掌心热',
-    spellings: ['掌[中心]?发?热', '手[心]?热'],
+    spellings: ['掌[中心]?发?热', '手心?热'],
   },
   {
     id: 'backPain',
@@ -182,7 +182,7 @@ export const LIMB_INDICATIONS = [
     id: 'inabilityToBend',
     nameEn: 'Inability to bend',
     nameZh: '不能俯仰',
-    spellings: ['俯仰不得', '不[得可能]以?俯仰', '难[以]?俯仰'],
+    spellings: ['俯仰不得', '不[得可能]以?俯仰', '难以?俯仰'],
   },
   { id: 'sacralPain', nameEn: 'Sacral pain', nameZh: '骶尾痛', spellings: ['[尻骶臀]~痛'] },
   {
@@ -223,7 +223,7 @@ export const LIMB_INDICATIONS = [
     id: 'coldKneesOrShins',
     nameEn: 'Cold knees or shins',
     nameZh: '膝胫冷',
-    spellings: ['[膝胫胻䯒][中]?[寒冷](?!热)'],
+    spellings: ['[膝胫胻䯒]中?[寒冷](?!热)'],
   },
   {
     id: 'achingShinsOrCalves',
@@ -235,10 +235,10 @@ export const LIMB_INDICATIONS = [
     id: 'footPain',
     nameEn: 'Foot pain',
     nameZh: '足痛',
-    spellings: ['[足脚][心下跗背腕趾指]{0,2}[红肿酸]{0,2}痛', '跗[上]?肿?痛'],
+    spellings: ['[足脚][心下跗背腕趾指]{0,2}[红肿酸]{0,2}痛', '跗上?肿?痛'],
   },
   { id: 'heelPain', nameEn: 'Heel pain', nameZh: '足跟痛', spellings: ['[跟踵][骨中]?痛'] },
-  { id: 'anklePain', nameEn: 'Ankle pain', nameZh: '踝痛', spellings: ['踝[骨]?[肿]?痛'] },
+  { id: 'anklePain', nameEn: 'Ankle pain', nameZh: '踝痛', spellings: ['踝骨?肿?痛'] },
   {
     id: 'swollenFeetOrLegs',
     nameEn: 'Swollen feet or legs',
@@ -260,7 +260,7 @@ export const LIMB_INDICATIONS = [
       '不能移步',
       '举步艰难',
       '不[能得可]以?[行步](?![气血])',
-      '行步[苦]?[艰难]',
+      '行步苦?[艰难]',
       '难行',
       '[足步]难移',
       '难移步',
@@ -273,7 +273,7 @@ export const LIMB_INDICATIONS = [
     id: 'inabilityToStandLong',
     nameEn: 'Inability to stand long',
     nameZh: '不能久立',
-    spellings: ['不[能得可][久]?立'],
+    spellings: ['不[能得可]久?立'],
   },
   {
     id: 'weakLegs',

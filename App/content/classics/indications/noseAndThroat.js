@@ -3,14 +3,14 @@ export const NOSE_AND_THROAT_INDICATIONS = [
     id: 'nosebleed',
     nameEn: 'Nosebleed',
     nameZh: '鼻出血',
-    spellings: ['衄', '鼻[出]?血'],
+    spellings: ['衄', '鼻出?血'],
     synonyms: ['epistaxis'],
   },
   {
     id: 'blockedNose',
     nameEn: 'Blocked nose',
     nameZh: '鼻塞',
-    spellings: ['鼻[中]?[塞窒]', '鼻不利', '鼽窒', '[齆䶊]鼻'],
+    spellings: ['鼻中?[塞窒]', '鼻不利', '鼽窒', '[齆䶊]鼻'],
     synonyms: ['nasal congestion'],
   },
   {
@@ -46,7 +46,7 @@ export const NOSE_AND_THROAT_INDICATIONS = [
     id: 'throatObstruction',
     nameEn: 'Throat obstruction',
     nameZh: '喉痹',
-    spellings: ['喉[痹闭塞风]', '咽[喉]?[闭塞]', '喉中闭塞'],
+    spellings: ['喉[痹闭塞风]', '咽喉?[闭塞]', '喉中闭塞'],
   },
   {
     id: 'soreThroat',
@@ -67,7 +67,7 @@ export const NOSE_AND_THROAT_INDICATIONS = [
     id: 'lumpInTheThroat',
     nameEn: 'Lump in the throat',
     nameZh: '咽中如梗',
-    spellings: ['[咽喉嗌]中?如[有]?[梗鲠哽]', '喉[中]?[哽鲠]'],
+    spellings: ['[咽喉嗌]中?如有?[梗鲠哽]', '喉中?[哽鲠]'],
   },
   {
     id: 'swollenTonsils',
@@ -80,7 +80,7 @@ export const NOSE_AND_THROAT_INDICATIONS = [
     id: 'lossOfVoice',
     nameEn: 'Loss of voice',
     nameZh: '失音',
-    spellings: ['喑(?!门)', '失音', '[痖哑](?!门)', '声[音]?不出'],
+    spellings: ['喑(?!门)', '失音', '[痖哑](?!门)', '声音?不出'],
     synonyms: ['hoarseness', 'aphonia'],
   },
   {
@@ -99,13 +99,13 @@ export const NOSE_AND_THROAT_INDICATIONS = [
     spellings: ['舌下?[肿胀]', '[重木]舌'],
   },
   { id: 'tonguePain', nameEn: 'Tongue pain', nameZh: '舌痛', spellings: ['舌[本下]?[强肿]?痛'] },
-  { id: 'dryMouth', nameEn: 'Dry mouth', nameZh: '口干', spellings: ['[口舌唇]中?[舌]?[干燥焦]'] },
+  { id: 'dryMouth', nameEn: 'Dry mouth', nameZh: '口干', spellings: ['[口舌唇]中?舌?[干燥焦]'] },
   { id: 'bitterTaste', nameEn: 'Bitter taste', nameZh: '口苦', spellings: ['口苦'] },
   {
     id: 'badBreath',
     nameEn: 'Bad breath',
     nameZh: '口臭',
-    spellings: ['臭不可近', '口[中]?[腥]?臭', '口气'],
+    spellings: ['臭不可近', '口中?腥?臭', '口气'],
     synonyms: ['halitosis'],
   },
   {

@@ -36,7 +36,7 @@ export const UROGENITAL_INDICATIONS = [
     id: 'darkUrine',
     nameEn: 'Dark urine',
     nameZh: '小便黄赤',
-    spellings: ['小便[难]?[黄赤]', '[尿溺溲][黄赤]'],
+    spellings: ['小便难?[黄赤]', '[尿溺溲][黄赤]'],
   },
   {
     id: 'bloodInTheUrine',
@@ -68,7 +68,7 @@ export const UROGENITAL_INDICATIONS = [
     id: 'impotence',
     nameEn: 'Impotence',
     nameZh: '阳痿',
-    spellings: ['[阴阳]痿', '阳[事]?不[起举]'],
+    spellings: ['[阴阳]痿', '阳事?不[起举]'],
     synonyms: ['erectile dysfunction'],
   },
   {
@@ -81,13 +81,13 @@ export const UROGENITAL_INDICATIONS = [
     id: 'swollenOrDroppedTesticle',
     nameEn: 'Swollen or dropped testicle',
     nameZh: '睾丸肿坠',
-    spellings: ['偏坠', '[卵睾丸囊]肿', '阴卵[偏]?大', '[木水]肾(?![水俞])'],
+    spellings: ['偏坠', '[卵睾丸囊]肿', '阴卵偏?大', '[木水]肾(?![水俞])'],
   },
   {
     id: 'retractedGenitals',
     nameEn: 'Retracted genitals',
     nameZh: '阴缩',
-    spellings: ['[阴卵囊丸][上]?缩', '[卵丸][骞蹇]'],
+    spellings: ['[阴卵囊丸]上?缩', '[卵丸][骞蹇]'],
   },
   {
     id: 'genitalPain',
@@ -99,7 +99,7 @@ export const UROGENITAL_INDICATIONS = [
     id: 'genitalSwelling',
     nameEn: 'Genital swelling',
     nameZh: '阴肿',
-    spellings: ['阴[中器门囊]?[暴]?肿'],
+    spellings: ['阴[中器门囊]?暴?肿'],
   },
   {
     id: 'genitalItching',
@@ -151,7 +151,7 @@ export const UROGENITAL_INDICATIONS = [
     id: 'painfulMenstruation',
     nameEn: 'Painful menstruation',
     nameZh: '痛经',
-    spellings: ['经[行来][腹]?痛', '[月经][事水]来?腹痛', '血气痛'],
+    spellings: ['经[行来]腹?痛', '[月经][事水]来?腹痛', '血气痛'],
     synonyms: ['dysmenorrhoea', 'dysmenorrhea', 'period pain'],
   },
   {
@@ -179,7 +179,7 @@ export const UROGENITAL_INDICATIONS = [
     id: 'difficultLabour',
     nameEn: 'Difficult labour',
     nameZh: '难产',
-    spellings: ['难产', '[产乳字]难', '[横逆][生产]'],
+    spellings: ['难[产乳]', '[产乳字]难', '[横逆][生产]'],
     synonyms: ['difficult labor', 'childbirth'],
   },
   {
@@ -220,7 +220,7 @@ export const UROGENITAL_INDICATIONS = [
     id: 'lackOfMilk',
     nameEn: 'Lack of milk',
     nameZh: '缺乳',
-    spellings: ['无乳', '乳汁[不少]', '乳[少]汁'],
+    spellings: ['无乳', '乳汁[不少]', '乳少汁'],
     synonyms: ['lactation'],
   },
   {

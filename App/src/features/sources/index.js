@@ -1,3 +1,1 @@
-export function SourcesScreen() {
-  return null;
-}
+export { SourcesScreen } from './SourcesScreen';
