@@ -32,10 +32,6 @@ function openYearPage() {
 }
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2024, 5, 1, 23, 59, 30) }));
-afterEach(() => {
-  screen.unmount();
-  jest.useRealTimers();
-});
 
 test('shows the date in the interface language', () => {
   renderDateField('2025-01-10', { language: 'zh' });

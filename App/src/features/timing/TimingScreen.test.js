@@ -28,10 +28,6 @@ async function requestDeviceLocation() {
 }
 
 beforeEach(() => jest.useFakeTimers({ now: BEIJING_NOON }));
-afterEach(() => {
-  screen.unmount();
-  jest.useRealTimers();
-});
 
 describe('result', () => {
   test('shows true solar time with its two corrections', () => {
