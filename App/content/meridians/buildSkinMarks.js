@@ -23,6 +23,7 @@ const CREASE_STYLE = {
   range: 0.03,
   tint: [0.62, 0.53, 0.5],
 };
+const DORSAL_WRIST_CREASE = ['anatomicalSnuffbox', 'dorsalWristCrease', 'ulnarStyloid'];
 /** A negative half width keeps the coverage at zero on the way to a shaded vertex. */
 const UNMARKED_SHADING = { offset: 0, halfWidth: -20, tint: [1, 1, 1], opacity: 0 };
 
@@ -35,7 +36,9 @@ function createMarks(skin) {
     createLineMark(solveOutline(eyebrow), EYEBROW_STYLE),
     createScalpMark(solveOutline(hairline), SCALP_STYLE),
     createDiscMark(findKnot('nippleCentre').position, AREOLA_STYLE),
-    ...Object.values(creases).map((crease) => createLineMark(solveOutline(crease), CREASE_STYLE)),
+    ...[...Object.values(creases), DORSAL_WRIST_CREASE].map((crease) =>
+      createLineMark(solveOutline(crease), CREASE_STYLE),
+    ),
   ];
 }
 

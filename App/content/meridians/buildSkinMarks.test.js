@@ -39,6 +39,7 @@ describe.each(['full', 'low'])('%s detail', (detailLevel) => {
     ['eyebrow', 0],
     ['nippleCentre', 0],
     ['palmarWristCrease', 0],
+    ['dorsalWristCrease', 0],
     ['cubitalCrease', 0],
     ['poplitealCrease', 0],
   ])('marks both sides at %s + %d m', (name, offsetY) => {

@@ -35,7 +35,10 @@ export const REGULAR_ROUTES = {
   ],
   ST: [
     { through: listPoints('ST', 1, 8) },
-    { through: ['ST5', ...listPoints('ST', 9, 45)], corners: ['ST11', 'ST12', 'ST39', 'ST40'] },
+    {
+      through: ['ST5', ...listPoints('ST', 9, 45)],
+      corners: ['ST11', 'ST12', 'ST30', 'ST39', 'ST40'],
+    },
   ],
   SP: [
     {
@@ -54,7 +57,23 @@ export const REGULAR_ROUTES = {
       ],
     },
   ],
-  SI: [{ through: listPoints('SI', 1, 19), corners: ['SI10', 'SI11', 'SI12', 'SI13', 'SI18'] }],
+  SI: [
+    {
+      through: [
+        ...listPoints('SI', 1, 6),
+        // Back onto the ulnar border.
+        {
+          type: 'segment',
+          line: 'forearmUlnarBorder',
+          origin: 'SI5',
+          direction: 'above',
+          offsetCun: 3,
+        },
+        ...listPoints('SI', 7, 19),
+      ],
+      corners: ['SI10', 'SI11', 'SI12', 'SI13', 'SI18'],
+    },
+  ],
   BL: [
     {
       through: [...listPoints('BL', 1, 40), ...listPoints('BL', 55, 67)],
@@ -108,7 +127,7 @@ export const REGULAR_ROUTES = {
         placeNear('TE1', 'posterior', { proximal: 40, radial: 6 }),
         ...listPoints('TE', 2, 23),
       ],
-      corners: ['TE21'],
+      corners: ['TE6', 'TE7', 'TE21'],
     },
   ],
   GB: [

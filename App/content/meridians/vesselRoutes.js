@@ -50,6 +50,7 @@ export const VESSEL_ROUTES = {
         'GV4',
         'BL23',
         'BL52',
+        placeNear('GB25', 'lateral', { inferior: 14 }),
         'GB26',
         'GB27',
         'GB28',
@@ -143,6 +144,8 @@ export const VESSEL_ROUTES = {
         'ST4',
         'ST3',
         'ST1',
+        // Below the lower eyelid.
+        placeNear('ST1', 'anterior', { medial: 11, superior: 3 }),
         'BL1',
         // Over the head between BL and GB.
         placeBetween('BL4', 'GB15', 0.35),
