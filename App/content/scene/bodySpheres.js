@@ -3,6 +3,7 @@ import { mirrorVector } from '../body/vectors.js';
 
 const SAMPLE_SPACING_METRES = 0.01;
 const MIDLINE_TOLERANCE_METRES = 0.0005;
+const SURFACE_OFFSET_METRES = 0.0002;
 const RADII_METRES = [0.1, 0.08, 0.064, 0.05, 0.04, 0.03, 0.022, 0.016, 0.011, 0.007];
 
 /** A sphere fits if the skin stays outside this fraction of its radius. */
@@ -28,7 +29,7 @@ function fitSphere(bvh, { position, normal }, radius) {
   const center = position.clone().addScaledVector(normal, -radius);
   const inwardRay = new Ray(position, normal.clone().negate());
   const doesFit =
-    !bvh.raycastFirst(inwardRay, BackSide, radius / 10, radius) &&
+    !bvh.raycastFirst(inwardRay, BackSide, SURFACE_OFFSET_METRES, radius) &&
     !bvh.intersectsSphere(new Sphere(center, radius * MIN_CLEARANCE_RATIO));
   if (!doesFit && radius > RADII_METRES.at(-1)) return null;
   // The margin lets one sphere cover a whole patch of skin.
