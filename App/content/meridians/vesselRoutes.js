@@ -153,7 +153,7 @@ export const VESSEL_ROUTES = {
         placeBetween('BL9', 'GB19', 0.5),
         'GB20',
       ],
-      corners: ['BL61', 'LI15'],
+      corners: ['BL61', 'LI15', 'ST1'],
     },
   ],
 };
