@@ -6,7 +6,7 @@ import { createPartPainter } from './paintPart.js';
 import { sweepSurfaceTubes } from './sweepSurfaceTubes.js';
 
 /** The simplifier's error limit as a fraction of the voxel size; it includes attribute error. */
-const MAX_ERROR_RATIOS = { full: 0.37, low: 1.1 };
+const MAX_ERROR_RATIOS = { full: 0.38, low: 1.1 };
 const NORMAL_WEIGHT = 0.6;
 const COLOR_WEIGHT = 2;
 const ATTRIBUTE_WEIGHTS = [...Array(3).fill(NORMAL_WEIGHT), ...Array(3).fill(COLOR_WEIGHT)];

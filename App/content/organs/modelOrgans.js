@@ -1,5 +1,5 @@
 import { Box3 } from 'three';
-import { getOrgan, TRIPLE_BURNER_ID } from '../../src/domain/anatomy/organs.js';
+import { TRIPLE_BURNER_ID } from '../../src/domain/anatomy/organs.js';
 import { sampleGrid, voxelizeShape } from './fields/distanceGrid.js';
 import { intersectShapes, offsetShape, subtractShape, uniteShapes } from './fields/operations.js';
 import { toVector } from './fields/primitives.js';
@@ -13,6 +13,7 @@ import { createLungParts } from './models/lung.js';
 import { createSmallIntestineParts } from './models/smallIntestine.js';
 import { createSpleenParts } from './models/spleen.js';
 import { createStomachParts } from './models/stomach.js';
+import { ORGAN_COLORS } from './models/tissueColors.js';
 import { createTripleBurnerParts } from './models/tripleBurner.js';
 import { METRES_PER_MILLIMETRE, toBodyPosition } from './registration.js';
 
@@ -56,7 +57,7 @@ function createTrunkShape(findSkin) {
 
 function finishPart(part, organId, shape) {
   return {
-    color: getOrgan(organId).color,
+    color: ORGAN_COLORS[organId],
     ...part,
     organId,
     shape: voxelizeShape(shape, part.spacing),

@@ -1,22 +1,12 @@
 import { Triangle, Vector3 } from 'three';
-import { MeshBVH } from 'three-mesh-bvh';
-import { createGeometry, loadBody } from '../body/loadBody.js';
+import { loadBody } from '../body/loadBody.js';
 
 /**
- * Returns `findSkin(position)`, which gives the `distance` in metres from a Vector3 to the outer
- * skin, negative inside the body, and the skin's `normal` there. The mouth cavity and the eye
- * sockets count as inside.
+ * Returns `findSkin(position)`, which gives the `distance` in metres from a Vector3 to the skin,
+ * negative inside the body, and the skin's `normal` there.
  */
 export function createSkinFinder(detailLevel) {
-  const { arrays } = loadBody(detailLevel);
-  const index = arrays.index.filter((_, cornerIndex) => {
-    const triangleStart = cornerIndex - (cornerIndex % 3);
-    return arrays.index
-      .subarray(triangleStart, triangleStart + 3)
-      .some((vertex) => !arrays.isInterior[vertex]);
-  });
-  const geometry = createGeometry({ ...arrays, index });
-  const bvh = new MeshBVH(geometry);
+  const { geometry, bvh } = loadBody(detailLevel);
   const triangle = new Triangle();
   const weights = new Vector3();
 

@@ -43,7 +43,7 @@ export const ANCHORS = {
 
   trachea: { position: [0, 1418, -4] },
   throat: { between: ['ST9', 'GV14'], fraction: 0.2 },
-  tongueRoot: { between: ['CV24', 'GV15'], fraction: 0.4 },
+  tongueRoot: { position: [0, 1494, 18] },
   nasopharynx: { between: ['LI20', 'GV16'], fraction: 0.42 },
   eyeSystem: { between: ['BL1', 'GB19'], fraction: 0.2 },
   brain: { between: ['GV24', 'GV17'], fraction: 0.5 },

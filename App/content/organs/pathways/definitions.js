@@ -156,7 +156,14 @@ export const PATHWAY_BRANCHES = {
     { sides: BOTH_SIDES, waypoints: ['pelvicCentre', 'ST30'] },
     {
       sides: BOTH_SIDES,
-      waypoints: ['KI21', 'diaphragmDome', 'upperChest', 'throat', 'tongueRoot', LIPS],
+      waypoints: [
+        'KI21',
+        'diaphragmDome',
+        'upperChest',
+        'throat',
+        { beneath: 'ST5', depthMm: 8 },
+        LIPS,
+      ],
     },
   ],
   yinqiao: [

@@ -1,10 +1,10 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useServices } from '../../services/ServicesContext';
 import { loadAnatomy } from './loadAnatomy';
 
 /**
  * Loads the organs and pathways when `isEnabled` is first true, and keeps them. `anatomy` is null
- * while they load, and after an `error` until `retry` succeeds.
+ * while they load, and after an `error`.
  */
 export function useAnatomy({ isEnabled, detailLevel }) {
   const { loadAssetBytes } = useServices();
@@ -24,6 +24,5 @@ export function useAnatomy({ isEnabled, detailLevel }) {
     };
   }, [isLoading, loadAssetBytes, detailLevel]);
 
-  const retry = useCallback(() => setResult(null), []);
-  return { anatomy: currentResult?.anatomy ?? null, error: currentResult?.error ?? null, retry };
+  return { anatomy: currentResult?.anatomy ?? null, error: currentResult?.error ?? null };
 }
