@@ -42,6 +42,8 @@ export default {
       rootDir: 'App',
       testMatch: ['<rootDir>/src/**/*.test.js', '<rootDir>/*.test.js'],
       testPathIgnorePatterns: ['<rootDir>/src/domain/'],
+      // Metro bundles Joi's browser build, which lacks some methods of the Node build.
+      moduleNameMapper: { '^joi$': 'joi/dist/joi-browser.min.js' },
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/setUpComponentTests.js'],
       transform: {

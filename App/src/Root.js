@@ -5,12 +5,14 @@ import { PersistGate } from 'redux-persist/integration/react';
 import { AppProviders } from './AppProviders';
 import { AppNavigator } from './navigation/AppNavigator';
 import { createStore } from './store/createStore';
+import { loadSavedViews } from './store/saved-views/savedViewThunks';
 import { FONT_ASSETS } from './theme/fontAssets';
 
 /** Returns the root component for an entry point's `services` and optional `linking` config. */
 export function createRootComponent({ services, linking }) {
   const store = createStore(services);
   const persistor = persistStore(store);
+  store.dispatch(loadSavedViews());
 
   return function Root() {
     const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);

@@ -1,9 +1,10 @@
+import Joi from 'joi';
 import { getStoredState, KEY_PREFIX, persistReducer } from 'redux-persist';
 
 const FORMAT_VERSION = 1;
 
 /**
- * Returns the reducer of `slice`, persisted in `storage` and validated on read by the Joi `schema`.
+ * Returns the reducer of `slice`, with the fields of `schema` (Joi schemas by name) persisted in `storage`.
  * Stored state is never lost to defaults: an invalid record is first copied to
  * `unreadable:<slice name>:<epoch ms>`, and a record that cannot be read is not written to.
  */
@@ -27,7 +28,7 @@ export function persistSlice(slice, { storage, schema, onWriteError }) {
         ...config,
         storage: { getItem: async () => serializedState },
       });
-      await schema.validateAsync(state, { allowUnknown: true, convert: false });
+      await Joi.object(schema).validateAsync(state, { allowUnknown: true, convert: false });
     } catch {
       state = undefined;
       await storage.setItem(`unreadable:${slice.name}:${Date.now()}`, serializedState);
@@ -41,6 +42,7 @@ export function persistSlice(slice, { storage, schema, onWriteError }) {
       key: slice.name,
       version: FORMAT_VERSION,
       storage: guardedStorage,
+      whitelist: Object.keys(schema),
       getStoredState: readValidState,
       writeFailHandler: onWriteError,
       // With a timeout, a slow read rehydrates defaults and then overwrites the stored state.

@@ -1,0 +1,13 @@
+import { BackHandler } from 'react-native';
+
+/** The browser has no Android back button, so Escape stands in for it. The newest handler goes first. */
+export function emulateBackButton() {
+  const handlers = new Set();
+  BackHandler.addEventListener = (_eventName, handler) => {
+    handlers.add(handler);
+    return { remove: () => handlers.delete(handler) };
+  };
+  document.addEventListener('keydown', (event) => {
+    if (event.key === 'Escape') [...handlers].reverse().some((handler) => handler());
+  });
+}

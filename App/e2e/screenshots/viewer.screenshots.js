@@ -1,0 +1,32 @@
+import { test } from './fixtures.js';
+
+test.beforeEach(async ({ page }) => {
+  await page.goto('/atlas');
+  await page.getByTestId('scene-label-point').first().waitFor();
+});
+
+test('viewer', async ({ capture }) => {
+  await capture('viewer');
+});
+
+test('layers', async ({ page, t, capture }) => {
+  const category = page.getByRole('checkbox', { name: t('atlas:category.source'), exact: true });
+  if (!(await category.isVisible())) {
+    await page.getByRole('button', { name: t('viewer:layers.title') }).tap();
+  }
+  await capture('viewer-layers');
+  await category.tap();
+  await page.getByRole('button', { name: t('viewer:layers.pointTable') }).scrollIntoViewIfNeeded();
+  await capture('viewer-category');
+});
+
+test('overflow menu', async ({ page, t, capture }) => {
+  await page.getByRole('button', { name: t('viewer:toolbar.more') }).tap();
+  await capture('viewer-menu');
+});
+
+test('selected point', async ({ page, capture }) => {
+  await page.goto('/atlas?pointCode=SP6');
+  await page.getByTestId('scene-label-selected').waitFor();
+  await capture('viewer-point');
+});

@@ -1,0 +1,4 @@
+export { DraftPill } from './DraftPill';
+export { DrawingToolbar } from './DrawingToolbar';
+export { LiveStroke } from './LiveStroke';
+export { useDrawing } from './useDrawing';

@@ -1,0 +1,3 @@
+export { PresetsDialog } from './PresetsDialog';
+export { SaveAnnotationDialog } from './SaveAnnotationDialog';
+export { SavedViewsScreen } from './SavedViewsScreen';

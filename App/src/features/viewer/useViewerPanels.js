@@ -1,0 +1,112 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+import { BackHandler, useWindowDimensions } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { useServices } from '../../services/ServicesContext';
+import { drawModeToggled } from '../../store/drawingSlice';
+import { seeThroughToggled } from '../../store/seeThroughSlice';
+import { meridianHighlighted, pointSelected } from '../../store/viewerSlice';
+import { useIsWideLayout } from '../../theme';
+import { canDockBothPanels } from './getViewerLayout';
+
+/** Decides which panels of a viewer `width` dp wide are open, and returns the actions that change them. */
+export function useViewerPanels(width) {
+  const dispatch = useDispatch();
+  const { viewportController } = useServices();
+  const isWide = useIsWideLayout();
+  const windowWidth = useWindowDimensions().width;
+  const { selectedPointCode, highlightedMeridianId } = useSelector((state) => state.viewer);
+  const isSeeThrough = useSelector((state) => state.seeThrough.isEnabled);
+  const isDrawing = useSelector((state) => state.drawing.isActive);
+  const [requestedTool, setRequestedTool] = useState(
+    canDockBothPanels(windowWidth) ? 'layers' : null,
+  );
+  const [isMeridianRequested, setIsMeridianRequested] = useState(false);
+  const [flight, setFlight] = useState(null);
+
+  const hasRoomForBoth = isWide && canDockBothPanels(width);
+  const meridianPanel = isMeridianRequested && highlightedMeridianId ? 'meridian' : null;
+  const detailPanel = selectedPointCode ? 'point' : meridianPanel;
+  const isToolAvailable =
+    (hasRoomForBoth || !detailPanel) && (requestedTool !== 'seeThrough' || isSeeThrough);
+  const toolPanel = isToolAvailable ? requestedTool : null;
+
+  // An effect, so that the scene has the insets of the opened panel before the flight is planned.
+  useEffect(() => {
+    if (flight) viewportController.flyToPoint(flight.pointCode);
+  }, [flight, viewportController]);
+
+  const selectPoint = useCallback(
+    (pointCode) => {
+      dispatch(pointSelected(pointCode));
+      // The drawer would come back over the model when the sheet closes.
+      if (!isWide) setRequestedTool((tool) => (tool === 'layers' ? null : tool));
+    },
+    [dispatch, isWide],
+  );
+
+  const flyToPoint = useCallback(
+    (pointCode) => {
+      selectPoint(pointCode);
+      setFlight({ pointCode });
+    },
+    [selectPoint],
+  );
+
+  function openMeridian(meridianId) {
+    selectPoint(null);
+    dispatch(meridianHighlighted(meridianId));
+    setIsMeridianRequested(true);
+  }
+
+  function highlightMeridian(meridianId) {
+    dispatch(meridianHighlighted(meridianId === highlightedMeridianId ? null : meridianId));
+    setIsMeridianRequested(false);
+  }
+
+  function closeDetail() {
+    if (detailPanel === 'point') dispatch(pointSelected(null));
+    else setIsMeridianRequested(false);
+  }
+
+  function openTool(name) {
+    setRequestedTool(name);
+    if (hasRoomForBoth) return;
+    dispatch(pointSelected(null));
+    setIsMeridianRequested(false);
+  }
+
+  function toggleSeeThrough() {
+    dispatch(seeThroughToggled());
+    if (!isSeeThrough) openTool('seeThrough');
+  }
+
+  const closeTool = () => setRequestedTool(null);
+
+  function handleBackPress() {
+    if (detailPanel) closeDetail();
+    else if (toolPanel && !isWide) closeTool();
+    else if (isDrawing) dispatch(drawModeToggled());
+    else return false;
+    return true;
+  }
+
+  // The handler reads this render's state, so it is registered again with each render.
+  useFocusEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
+    return () => subscription.remove();
+  });
+
+  return {
+    toolPanel,
+    detailPanel,
+    selectPoint,
+    flyToPoint,
+    openMeridian,
+    highlightMeridian,
+    closeDetail,
+    openTool,
+    closeTool,
+    toggleSeeThrough,
+  };
+}
