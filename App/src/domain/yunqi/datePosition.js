@@ -1,5 +1,11 @@
 import { addDays, getDateParts } from '../calendar';
-import { createLocalTime, getTermInstant, getYearStartInstant, YEAR_TERM_NAMES } from './periods';
+import {
+  createLocalTime,
+  createPeriods,
+  getTermInstant,
+  getYearStartInstant,
+  YEAR_TERM_NAMES,
+} from './periods';
 
 // Two years are shown within 15 days of 1 January or of 大寒.
 const FIRST_TWO_YEAR_MONTH_DAY = '12-17';
@@ -43,10 +49,12 @@ export function getTransitionsOnDate(result, date) {
   ].filter(({ startTime }) => startTime.date === date);
 }
 
-/** Returns the 24 solar terms of yunqi year `year` as `{ name, startTime }`, from 大寒. */
+/** Returns the 24 solar terms of yunqi year `year`, from 大寒, as periods with a `name`. */
 export function getYearTerms(year, { utcOffsetMinutes } = {}) {
-  return YEAR_TERM_NAMES.map((name) => ({
-    name,
-    startTime: createLocalTime(getTermInstant(year, name), utcOffsetMinutes),
+  const startInstants = YEAR_TERM_NAMES.map((name) => getTermInstant(year, name));
+  const endTime = createLocalTime(getYearStartInstant(year + 1), utcOffsetMinutes);
+  return createPeriods(startInstants, endTime, utcOffsetMinutes).map((period, index) => ({
+    ...period,
+    name: YEAR_TERM_NAMES[index],
   }));
 }

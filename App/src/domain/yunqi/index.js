@@ -15,7 +15,6 @@ export {
   QI_START_TERMS,
   YEAR_TERM_NAMES,
 } from './periods';
-export { getSitian, QI_ELEMENTS, QI_IDS, QI_MERIDIAN_IDS } from './qi';
+export { getSitian, HALF_YEAR_ROLES, QI_ELEMENTS, QI_IDS, QI_MERIDIAN_IDS } from './qi';
 export { getYearReadings } from './readings';
 export { FILTER_LABELS, getCyclePatterns, matchesFilters } from './sixtyYears';
-export { YEAR_LABELS } from './yearPattern';

@@ -35,6 +35,9 @@ export const GUEST_QI_ROLES = [
   'zaiquan',
 ];
 
+/** The roles that each rule half of the year besides their own step. */
+export const HALF_YEAR_ROLES = ['sitian', 'zaiquan'];
+
 export const SITIAN_STEP_INDEX = GUEST_QI_ROLES.indexOf('sitian');
 export const ZAIQUAN_STEP_INDEX = GUEST_QI_ROLES.indexOf('zaiquan');
 

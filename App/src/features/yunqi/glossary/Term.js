@@ -1,0 +1,51 @@
+import { View } from 'react-native';
+import { Text, Touchable } from '../../../components';
+import { createStyles, TOUCH_TARGET_SIZE } from '../../../theme';
+import { getTermKey, useYunqiText } from '../useYunqiText';
+import { useOpenGlossary } from './GlossaryProvider';
+
+/** A technical term that opens its definition. `label` replaces the term's own name. */
+export function Term({ termId, label, style, children }) {
+  const styles = useStyles();
+  const { t, getPaired } = useYunqiText();
+  const openGlossary = useOpenGlossary();
+  const nameKey = getTermKey(termId);
+  return (
+    <Touchable
+      aria-label={t('glossary.define', { term: t(nameKey) })}
+      onPress={() => openGlossary(termId)}
+      style={[styles.target, style]}
+    >
+      <Text variant="label" color="textSecondary" style={styles.label}>
+        {label ?? getPaired(nameKey)}
+      </Text>
+      {children}
+    </Touchable>
+  );
+}
+
+export function TermList({ termIds }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.list}>
+      {termIds.map((termId) => (
+        <Term key={termId} termId={termId} />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  target: {
+    minHeight: TOUCH_TARGET_SIZE,
+    minWidth: TOUCH_TARGET_SIZE,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
+  label: {
+    textDecorationLine: 'underline',
+    textDecorationStyle: 'dotted',
+    textDecorationColor: colors.outline,
+  },
+  list: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
+}));

@@ -1,0 +1,1 @@
+export { YunqiScreen } from './YunqiScreen';
