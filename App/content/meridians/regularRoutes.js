@@ -115,7 +115,10 @@ export const REGULAR_ROUTES = {
         'PC1',
         // Above the anterior axillary fold.
         placeNear('anteriorAxillaryFold', 'anterior', { superior: 22 }),
-        ...listPoints('PC', 2, 9),
+        ...listPoints('PC', 2, 8),
+        // Along the middle of the middle finger.
+        placeNear('PC9', 'anterior', { proximal: 66 }),
+        'PC9',
       ],
     },
   ],
