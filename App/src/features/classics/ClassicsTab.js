@@ -1,7 +1,7 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { FlatList, ScrollView, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button, EmptyState, Notice, SwitchRow } from '../../components';
 import { scriptChanged } from '../../store/classicsSlice';
@@ -89,15 +89,18 @@ function ExcerptList({ excerpts, hasText }) {
 
 /** The excerpts of `pointCode`, grouped by book under a summary of their indications. */
 export function ClassicsTab({ pointCode }) {
+  const styles = useStyles();
   const { t } = useTranslation('classics');
   const { excerpts, hasText } = useExcerpts(pointCode);
   if (excerpts.length === 0) {
     return (
-      <EmptyState
-        icon={BookOpen}
-        title={t('empty.title')}
-        message={t([`empty.reason.${pointCode}`, 'empty.reason.other'])}
-      />
+      <ScrollView contentContainerStyle={styles.emptyContent}>
+        <EmptyState
+          icon={BookOpen}
+          title={t('empty.title')}
+          message={t([`empty.reason.${pointCode}`, 'empty.reason.other'])}
+        />
+      </ScrollView>
     );
   }
   return <ExcerptList key={pointCode} excerpts={excerpts} hasText={hasText} />;
@@ -105,7 +108,8 @@ export function ClassicsTab({ pointCode }) {
 
 const useStyles = createStyles(({ spacing }) => ({
   list: { flex: 1 },
+  emptyContent: { flexGrow: 1 },
   content: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
-  header: { gap: spacing.xs, paddingTop: spacing.xs },
+  header: { gap: spacing.xxs },
   excerpt: { marginBottom: spacing.sm },
 }));

@@ -1,15 +1,18 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Button, Chip, ChipGroup, SectionHeader, Text } from '../../components';
 import { summarizeIndications } from '../../domain/classics';
+import { createStyles, useIsWideLayout } from '../../theme';
 import { useIndicationName } from './useIndicationName';
 
 const MAX_COLLAPSED_CHIP_COUNT = 6;
 
 /** The indications of `excerpts` with their book counts. Each chip toggles a filter. */
 export function IndicationSummary({ excerpts, selectedId, onSelect }) {
+  const styles = useStyles();
   const { t } = useTranslation('classics');
+  const isWide = useIsWideLayout();
   const getIndicationName = useIndicationName();
   const [isExpanded, setIsExpanded] = useState(false);
   const summary = useMemo(() => summarizeIndications(excerpts), [excerpts]);
@@ -26,23 +29,40 @@ export function IndicationSummary({ excerpts, selectedId, onSelect }) {
     />
   );
 
+  const chips = visibleItems.map(({ id, bookCount }) => (
+    <Chip
+      key={id}
+      label={`${getIndicationName(id)} · ${bookCount}`}
+      aria-label={t('summary.chip', { name: getIndicationName(id), count: bookCount })}
+      isSelected={id === selectedId}
+      onPress={() => onSelect(id === selectedId ? null : id)}
+    />
+  ));
+
   return (
     <View>
       <SectionHeader title={t('summary.title')} trailing={toggleButton} />
-      <ChipGroup>
-        {visibleItems.map(({ id, bookCount }) => (
-          <Chip
-            key={id}
-            label={`${getIndicationName(id)} · ${bookCount}`}
-            aria-label={t('summary.chip', { name: getIndicationName(id), count: bookCount })}
-            isSelected={id === selectedId}
-            onPress={() => onSelect(id === selectedId ? null : id)}
-          />
-        ))}
-      </ChipGroup>
+      {/* One row leaves room for the first passage in the phone's sheet. */}
+      {isWide || isExpanded ? (
+        <ChipGroup>{chips}</ChipGroup>
+      ) : (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.row}
+          contentContainerStyle={styles.rowContent}
+        >
+          {chips}
+        </ScrollView>
+      )}
       <Text variant="footnote" color="textSecondary">
         {t('summary.note')}
       </Text>
     </View>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({
+  row: { marginHorizontal: -spacing.xl },
+  rowContent: { gap: spacing.sm, paddingHorizontal: spacing.xl },
+}));
