@@ -16,12 +16,12 @@ const NAME_LIST_PATTERN = new RegExp(
 );
 const TREATMENT_BEFORE_PATTERN = /(?:[取刺灸针泻补写]|调于)之?于?[其括足手两]?[，、：]?$/;
 const PROHIBITION_PATTERN = /(?:[不勿禁忌误莫未]|慎)[可宜得必须敢]?[取刺灸针泻补]+$/;
-const BAD_OUTCOME_PATTERN = /^(?:中脉|，中[内大]|内陷|[。，]?不效)/;
+const BAD_OUTCOME_PATTERN = /^(?:中脉|，中[内大]|内陷|穴?[。，]?[不未]效)/;
 const GOVERNS_PATTERN = /^(?:（·*）)?[，、]?[皆悉亦并]?主之/;
 const OTHER_TREATMENT_PATTERN =
   /主之|(?<![如锥针])[取灸针补写]|(?<![如锥针刀痛])刺(?!痛)|[主治疗泻]之/;
-const SOURCE_NOTE_PATTERN = /（(?:[铜明千下甲并详]{0,2}见|[铜明千下甲]{1,2}）)[^）]*）/;
-const DIGRESSION_PATTERN = /[〇云曰予灸主疗]|治(?!。)|(?<![如锥])针/;
+const SOURCE_NOTE_PATTERN = /（(?:[铜明千下甲并详]{0,2}见[^）]*|[铜明千下甲]{1,2})）/;
+const DIGRESSION_PATTERN = /[〇云曰予灸主疗]|仍取|治(?!。)|(?<![如锥])针/;
 const MAX_PRECEDING_CLAUSE_LENGTH = 48;
 
 function splitSentences(text) {

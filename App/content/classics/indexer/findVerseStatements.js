@@ -7,6 +7,9 @@ const OWN_TOPIC_PATTERN = /[手足脚腿头目眼耳鼻口舌胸腹脐肩背腰�
 const ADDITION_PATTERN = /^(?:[更又再加次后兼]|未愈)/;
 // Lines of the rhapsodies that look like half of a pair, but are complete.
 const COMPLETE_LINE_PATTERN = /再三用心|之难移|慎其妄施|宣[导通]于|开通于|[主收]乎/;
+// A line that continues a list has only conjunctions and verbs before its first name.
+const LIST_LINE_PATTERN =
+  /^[更又再加次后兼及并治须宜复带与同亦是至有用灸针刺取泻补一二三穴百壮]*〇/;
 const MAX_COMPLAINT_LINE_COUNT = 3;
 
 function splitLines({ maskedText }) {
@@ -64,7 +67,9 @@ function isContinuation(group, line, hasLongLists) {
   return (
     isNameOnly(line) &&
     !OWN_TOPIC_PATTERN.test(line.text) &&
-    (hasLongLists || line.isSecondOfCouplet || ADDITION_PATTERN.test(line.text))
+    (hasLongLists
+      ? LIST_LINE_PATTERN.test(line.text)
+      : line.isSecondOfCouplet || ADDITION_PATTERN.test(line.text))
   );
 }
 

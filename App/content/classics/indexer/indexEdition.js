@@ -22,7 +22,7 @@ function isRuleApplicable({ title, parentTitle, volumes }, chapter) {
 function trimRange({ start, end }, text) {
   const slice = text.slice(start, end);
   return {
-    start: start + slice.match(/^[\s，。、；：』」）]*/)[0].length,
+    start: start + slice.match(/^(?:[\s，。、；：』」）]|（[^）]*）)*/)[0].length,
     end: end - slice.match(/[\s，、；：（]*$/)[0].length,
   };
 }

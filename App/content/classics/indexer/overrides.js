@@ -4,6 +4,14 @@
  */
 export const OVERRIDES = {
   jiayi: [
+    { chapterIndex: 93, offset: 75, pointCode: 'SI8', reason: '少海 ends a run of SI points' },
+    { chapterIndex: 119, offset: 1489, pointCode: 'SI8', reason: '少海 ends a run of SI points' },
+    {
+      chapterIndex: 133,
+      offset: 572,
+      pointCode: null,
+      reason: 'A variant reading with no complaint',
+    },
     {
       chapterIndex: 86,
       offset: 2427,

@@ -116,7 +116,7 @@ export const DIGESTION_INDICATIONS = [
       '(?<![小少])腹中?气大?[胀满]',
       '(?<![小少])腹肿',
       '(?<![小少])[腹肚]~[䐜胪膨虚鼓支]?[胀满]',
-      '(?<![腹胸胁中])胀满',
+      '(?<![腹胸胁中身下])胀满',
       '(?<![小少])腹大',
     ],
     synonyms: ['bloating'],
@@ -160,6 +160,7 @@ export const DIGESTION_INDICATIONS = [
     nameZh: '泄泻',
     spellings: [
       '泄[泻注利]',
+      '泻[泄利]',
       '[溏洞暴飧飱食濡注脾水][泄泻]',
       '[下吐自]利',
       '吐[泻泄]',
@@ -189,6 +190,7 @@ export const DIGESTION_INDICATIONS = [
       '不得大小?便',
       '便[秘闭]',
       '秘[结塞]',
+      '^闭塞(?=[：〇])',
     ],
   },
   {
@@ -242,7 +244,7 @@ export const DIGESTION_INDICATIONS = [
     id: 'jaundice',
     nameEn: 'Jaundice',
     nameZh: '黄疸',
-    spellings: ['[目便]俱黄', '疸', '黄[瘅胆]', '[身发]黄'],
+    spellings: ['[目便]俱黄', '(?<!管)疸', '黄[瘅胆]', '[身发]黄'],
   },
   {
     id: 'abdominalMasses',

@@ -85,7 +85,7 @@ export const HEAD_INDICATIONS = [
     id: 'deviatedMouthAndEye',
     nameEn: 'Deviated mouth and eye',
     nameZh: '口眼歪斜',
-    spellings: ['口噼', '口[眼目面]?[㖞歪僻]', '[㖞歪][斜僻]', '偏㖞', '唇㖞'],
+    spellings: ['口噼', '口[眼目面]?[㖞歪僻]', '(?<!鼻)[㖞歪][斜僻]', '偏㖞', '唇㖞'],
     synonyms: ['facial paralysis', "Bell's palsy"],
   },
   {

@@ -34,10 +34,11 @@ export const MIND_INDICATIONS = [
     synonyms: ['spasms'],
   },
   {
-    id: 'infantileConvulsions',
-    nameEn: 'Infantile convulsions',
-    nameZh: '小儿惊风',
+    id: 'frightWind',
+    nameEn: 'Fright wind',
+    nameZh: '惊风',
     spellings: ['惊风', '慢脾风'],
+    synonyms: ['infantile convulsions'],
   },
   {
     id: 'archedBackRigidity',
@@ -106,7 +107,7 @@ export const MIND_INDICATIONS = [
     id: 'insomnia',
     nameEn: 'Insomnia',
     nameZh: '失眠',
-    spellings: ['不[得能]安?[眠睡寐寝]', '不[眠寐睡]', '[卧睡]不[安宁]', '不嗜卧'],
+    spellings: ['不[得能]安?[眠睡寐寝]', '不[眠寐睡]', '闷不卧', '[卧睡]不[安宁]', '不嗜卧'],
     synonyms: ['sleeplessness'],
   },
   {

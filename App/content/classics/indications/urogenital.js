@@ -16,7 +16,7 @@ export const UROGENITAL_INDICATIONS = [
     id: 'strangury',
     nameEn: 'Strangury',
     nameZh: '淋证',
-    spellings: ['(?<![头汗淋])淋(?![漓淋洗沥])', '小便淋'],
+    spellings: ['(?<![头汗淋如])淋(?![漓淋洗沥])', '小便淋'],
     synonyms: ['painful urination'],
   },
   {
