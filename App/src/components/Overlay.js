@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 import { useTheme, useTransitionDuration } from '../theme';
 
@@ -12,7 +12,6 @@ export function Overlay({ isVisible, onClose, onHidden, scrimOpacity = 0.55, sty
   return (
     <Modal
       isVisible={isVisible}
-      onBackdropPress={onClose}
       onBackButtonPress={onClose}
       onModalHide={onHidden}
       animationIn="fadeIn"
@@ -21,7 +20,13 @@ export function Overlay({ isVisible, onClose, onHidden, scrimOpacity = 0.55, sty
       animationOutTiming={duration}
       backdropTransitionInTiming={duration}
       backdropTransitionOutTiming={duration}
-      backdropColor={colors.scrim}
+      customBackdrop={
+        <Pressable
+          accessible={false}
+          onPress={onClose}
+          style={[styles.backdrop, { backgroundColor: colors.scrim }]}
+        />
+      }
       backdropOpacity={scrimOpacity}
       deviceWidth={width}
       deviceHeight={height}
@@ -34,4 +39,4 @@ export function Overlay({ isVisible, onClose, onHidden, scrimOpacity = 0.55, sty
   );
 }
 
-const styles = StyleSheet.create({ modal: { margin: 0 } });
+const styles = StyleSheet.create({ modal: { margin: 0 }, backdrop: { flex: 1 } });

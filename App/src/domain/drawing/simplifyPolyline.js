@@ -1,19 +1,11 @@
-import { Line3, Vector3 } from 'three';
-
-const chord = new Line3();
-const point = new Vector3();
-const closestPoint = new Vector3();
+import { measureSegmentDistance } from './measureSegmentDistance';
 
 function findFarthestSample(samples) {
-  chord.start.fromArray(samples[0].position);
-  chord.end.fromArray(samples.at(-1).position);
-  const isClosed = chord.distanceSq() === 0;
-
+  const start = samples[0].position;
+  const end = samples.at(-1).position;
   let farthest = { index: 0, distance: 0 };
   for (let index = 1; index < samples.length - 1; index += 1) {
-    point.fromArray(samples[index].position);
-    const nearest = isClosed ? chord.start : chord.closestPointToPoint(point, true, closestPoint);
-    const distance = point.distanceTo(nearest);
+    const distance = measureSegmentDistance(samples[index].position, start, end);
     if (distance > farthest.distance) farthest = { index, distance };
   }
   return farthest;

@@ -1,4 +1,5 @@
-import { Box3, Line3, Vector3 } from 'three';
+import { Box3, Sphere, Vector3 } from 'three';
+import { measureSegmentDistance } from './measureSegmentDistance';
 
 const geometryByStroke = new WeakMap();
 
@@ -17,7 +18,7 @@ export function getStrokeGeometry(stroke, mesh) {
     const interpolateAll = (attribute) =>
       stroke.points.map((point) => interpolateAttribute(attribute, mesh.index, point));
     const positions = interpolateAll(mesh.position);
-    const bounds = new Box3().setFromArray(positions.flat());
+    const bounds = new Box3().setFromArray(positions.flat()).getBoundingSphere(new Sphere());
     geometryByStroke.set(stroke, { positions, normals: interpolateAll(mesh.normal), bounds });
   }
   return geometryByStroke.get(stroke);
@@ -26,20 +27,14 @@ export function getStrokeGeometry(stroke, mesh) {
 /** Returns the `strokes` whose ink lies within `radius` metres of `position`. */
 export function findStrokesNear(strokes, mesh, position, radius) {
   const center = new Vector3(...position);
-  const segment = new Line3();
-  const closestPoint = new Vector3();
-
   return strokes.filter((stroke) => {
     const { positions, bounds } = getStrokeGeometry(stroke, mesh);
     const reach = radius + stroke.widthMetres / 2;
-    if (bounds.distanceToPoint(center) > reach) return false;
-
-    return positions.some((end, index) => {
-      segment.start.fromArray(positions[Math.max(index - 1, 0)]);
-      segment.end.fromArray(end);
-      const isDot = segment.distanceSq() === 0;
-      const nearest = isDot ? segment.end : segment.closestPointToPoint(center, true, closestPoint);
-      return nearest.distanceTo(center) <= reach;
-    });
+    return (
+      bounds.distanceToPoint(center) <= reach &&
+      positions.some(
+        (end, index) => measureSegmentDistance(position, positions[index - 1] ?? end, end) <= reach,
+      )
+    );
   });
 }

@@ -1,11 +1,12 @@
 import { useFormik } from 'formik';
 import Joi from 'joi';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_TITLE_LENGTH, TITLE_SCHEMA } from '../../domain/saved-views';
 import { countCodePoints } from '../../domain/validation/createTextSchema';
 import { createValidator } from '../../domain/validation/createValidator';
 
-const validate = createValidator(Joi.object({ title: TITLE_SCHEMA }).unknown());
+const validate = createValidator(Joi.object({ title: TITLE_SCHEMA }));
 
 /**
  * A form with one title. `submit(options)` validates, then awaits `onSubmit(title, options)`;
@@ -13,13 +14,14 @@ const validate = createValidator(Joi.object({ title: TITLE_SCHEMA }).unknown());
  */
 export function useTitleForm({ initialTitle = '', onSubmit }) {
   const { t } = useTranslation('savedViews');
+  const submitOptions = useRef({});
   const form = useFormik({
-    initialValues: { title: initialTitle, options: {} },
+    initialValues: { title: initialTitle },
     validate,
-    async onSubmit({ title, options }, { setStatus, resetForm }) {
+    async onSubmit({ title }, { setStatus, resetForm }) {
       setStatus(undefined);
       try {
-        await onSubmit(title.trim(), options);
+        await onSubmit(title.trim(), submitOptions.current);
         resetForm();
       } catch {
         setStatus('writeFailed');
@@ -33,10 +35,10 @@ export function useTitleForm({ initialTitle = '', onSubmit }) {
     return form.status && t('error.save');
   }
 
-  async function submit(options = {}) {
+  function submit(options = {}) {
     if (form.isSubmitting) return;
-    await form.setFieldValue('options', options, false);
-    await form.submitForm();
+    submitOptions.current = options;
+    form.submitForm();
   }
 
   return {

@@ -18,6 +18,7 @@ export function DockedPanel({ side, children }) {
       : { right: safeArea.right + SPACING.lg, width: DETAIL_PANEL_WIDTH };
   return (
     <EntranceView
+      testID="docked-panel"
       offsetX={side === 'left' ? -SLIDE_DISTANCE : SLIDE_DISTANCE}
       style={[styles.panel, styles.docked, frame, position]}
     >

@@ -1,0 +1,146 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+import {
+  PHONE_WINDOW,
+  renderWithProviders,
+  TABLET_WINDOW,
+} from '../../../test/renderWithProviders';
+import { AtlasScene } from '../../scene';
+import { ViewerScreen } from './ViewerScreen';
+
+// Jest has no GL context. The end-to-end tests cover the real scene.
+jest.mock('../../scene', () => ({ AtlasScene: jest.fn(() => null) }));
+
+const getSceneProps = () => AtlasScene.mock.lastCall[0];
+const pressControl = (role, name) => fireEvent.press(screen.getByRole(role, { name }));
+const tapPoints = (codes) => act(() => getSceneProps().onPointsPress(codes, { x: 600, y: 400 }));
+
+function renderViewer({ window = TABLET_WINDOW, params, state } = {}) {
+  const result = renderWithProviders(<ViewerScreen route={{ params }} />, { window, state });
+  fireEvent(screen.getByTestId('viewer'), 'layout', { nativeEvent: { layout: window } });
+  return result;
+}
+
+test('shows four meridians on first launch', () => {
+  renderViewer();
+
+  expect(getSceneProps().meridianIds).toEqual(['ST', 'SP', 'PC', 'CV']);
+});
+
+test('shows all 20 meridians', () => {
+  renderViewer();
+
+  pressControl('button', 'Show all');
+
+  expect(getSceneProps().meridianIds).toHaveLength(20);
+});
+
+test('clears meridians and pinned points', () => {
+  renderViewer({ state: { layers: { pinnedPointCodes: ['LI4'] } } });
+
+  pressControl('button', 'Clear');
+
+  expect(getSceneProps().visiblePointCodes).toEqual([]);
+});
+
+test('counts and lists the points of an active category', () => {
+  renderViewer();
+
+  pressControl('checkbox', 'Source');
+
+  expect(screen.getByText('Source · 12 points')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: '太白 SP3' })).toBeOnTheScreen();
+});
+
+test('opens the detail of a tapped point without moving the camera', () => {
+  const { services } = renderViewer();
+
+  tapPoints(['SP6']);
+
+  expect(screen.getByTestId('point-detail')).toBeOnTheScreen();
+  expect(services.viewportController.flyToPoint).not.toHaveBeenCalled();
+});
+
+test('offers a choice between equally near points', () => {
+  renderViewer();
+  tapPoints(['HT6', 'HT7']);
+
+  pressControl('menuitem', /HT7/);
+
+  expect(getSceneProps().selectedPointCode).toBe('HT7');
+});
+
+test('gives a hint a badge for each category', () => {
+  renderViewer();
+
+  act(() => getSceneProps().onHintsChange(['SP3']));
+
+  expect(screen.getByRole('button', { name: /SP3/ })).toHaveTextContent(/Stream.*Source/);
+});
+
+test('flies to a tapped hint', () => {
+  const { services } = renderViewer();
+  act(() => getSceneProps().onHintsChange(['SP3']));
+
+  pressControl('button', /SP3/);
+
+  expect(services.viewportController.flyToPoint).toHaveBeenCalledWith('SP3');
+});
+
+test('stops computing hints when they are switched off', () => {
+  renderViewer();
+
+  pressControl('switch', 'Hints');
+
+  expect(getSceneProps().onHintsChange).toBeUndefined();
+});
+
+test('draws a highlighted meridian whose layer is off', () => {
+  renderViewer();
+  tapPoints(['SP6']);
+
+  pressControl('button', 'Kidney');
+
+  expect(getSceneProps().meridianIds).toContain('KI');
+});
+
+test('flies to the point that another screen asked for', () => {
+  const { services } = renderViewer({ params: { pointCode: 'PC6' } });
+
+  expect(services.viewportController.flyToPoint).toHaveBeenCalledWith('PC6');
+});
+
+test('keeps the camera clear of the sheet on a phone', () => {
+  renderViewer({ window: PHONE_WINDOW });
+
+  tapPoints(['SP6']);
+
+  expect(getSceneProps().insets.bottom).toBeGreaterThan(PHONE_WINDOW.height / 2);
+});
+
+test('reaches the calculators through the overflow menu', async () => {
+  const { navigation } = renderViewer({ window: PHONE_WINDOW });
+  pressControl('button', 'More tools');
+
+  pressControl('menuitem', 'Timing calculator');
+
+  await waitFor(() => expect(navigation.navigate).toHaveBeenCalledWith('Timing'));
+});
+
+test('closes the drawer with the back button', () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  renderViewer({ window: PHONE_WINDOW });
+  pressControl('button', 'Layers');
+
+  act(() => void addEventListener.mock.lastCall[1]());
+
+  expect(screen.queryByText('All points')).not.toBeOnTheScreen();
+});
+
+test('reports the fallback to low detail', () => {
+  renderViewer();
+
+  act(() => getSceneProps().onLowDetailFallback());
+
+  expect(screen.getByText(/less detail/)).toBeOnTheScreen();
+});
