@@ -5,11 +5,8 @@ import { createStyles } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-/**
- * The names of a point or meridian. `actions` precede the close button, and `subtitleActions`
- * follow the subtitle. `record` has `nameZh`, `pinyin` and `nameEn`.
- */
-export function DetailHeader({ record, code, titleVariant, actions, subtitleActions, onClose }) {
+/** The `nameZh`, `pinyin` and `nameEn` of a point or meridian. `actions` precede the close button. */
+export function DetailHeader({ record, code, titleVariant, actions, onClose }) {
   const styles = useStyles();
   const { t } = useTranslation('atlas');
   return (
@@ -29,12 +26,9 @@ export function DetailHeader({ record, code, titleVariant, actions, subtitleActi
         {actions}
         <IconButton icon={X} label={t('common:close')} color="textSecondary" onPress={onClose} />
       </View>
-      <View style={styles.subtitleRow}>
-        <Text color="textSecondary" selectable style={styles.subtitle}>
-          {t('subtitle', { pinyin: record.pinyin, nameEn: record.nameEn })}
-        </Text>
-        {subtitleActions}
-      </View>
+      <Text color="textSecondary" selectable style={styles.subtitle}>
+        {t('subtitle', { pinyin: record.pinyin, nameEn: record.nameEn })}
+      </Text>
     </View>
   );
 }
@@ -50,6 +44,5 @@ const useStyles = createStyles(({ spacing }) => ({
     alignItems: 'baseline',
     columnGap: spacing.md,
   },
-  subtitleRow: { flexDirection: 'row', alignItems: 'center' },
-  subtitle: { flex: 1, paddingRight: spacing.md },
+  subtitle: { paddingRight: spacing.md },
 }));

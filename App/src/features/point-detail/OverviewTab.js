@@ -1,6 +1,7 @@
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { Button, ChipGroup, Divider, Notice, SectionHeader, Text } from '../../components';
 import { ElementChip } from '../../components/ElementChip';
 import { MeridianChip } from '../../components/MeridianChip';
@@ -20,13 +21,28 @@ function Section({ title, children }) {
   );
 }
 
+/** A button, not a checkbox: on screens with no model, a press navigates. */
+function HighlightChip({ meridianId, ...props }) {
+  const isHighlighted = useSelector((state) => state.viewer.highlightedMeridianId === meridianId);
+  return (
+    <MeridianChip
+      meridianId={meridianId}
+      isSelected={isHighlighted}
+      role="button"
+      aria-checked={undefined}
+      aria-selected={isHighlighted}
+      {...props}
+    />
+  );
+}
+
 /** Lists the point's own meridian first. */
 function CrossingMeridians({ point, onHighlightMeridian }) {
   const otherIds = point.intersectingMeridianIds.filter((id) => id !== point.meridianId);
   return (
     <ChipGroup>
       {[point.meridianId, ...otherIds].map((id) => (
-        <MeridianChip key={id} meridianId={id} onPress={onHighlightMeridian} />
+        <HighlightChip key={id} meridianId={id} onPress={onHighlightMeridian} />
       ))}
     </ChipGroup>
   );
@@ -52,7 +68,7 @@ export function OverviewTab({
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <ChipGroup>
-        <MeridianChip
+        <HighlightChip
           meridianId={meridian.id}
           aria-label={t('atlas:fullName', { nameZh: meridian.nameZh, nameEn: meridian.nameEn })}
           onPress={onHighlightMeridian}

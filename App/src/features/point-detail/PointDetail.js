@@ -57,24 +57,25 @@ export function PointDetail({
   }, [dispatch, pointCode]);
 
   return (
-    <View testID="point-detail" style={[styles.panel, !isCompact && styles.spaciousPanel]}>
+    <View testID="point-detail" style={[styles.panel, !isInSheet && styles.dockedPanel]}>
       <DetailHeader
         record={point}
         code={point.code}
-        titleVariant={isCompact ? 'title' : 'pointName'}
+        titleVariant="pointName"
         actions={<PinButton pointCode={pointCode} />}
-        subtitleActions={
-          isCompact && <AdjacentPointArrows point={point} onSelectPoint={onSelectPoint} />
-        }
+
         onClose={onClose}
       />
-      <SegmentedControl
-        label={t('tabs')}
-        options={TABS.map((value) => ({ value, label: t(`tab.${value}`) }))}
-        value={tab}
-        onChange={setTab}
-        style={[styles.tabs, !isCompact && styles.spaciousTabs]}
-      />
+      <View style={[styles.tabRow, isCompact && styles.compactTabRow]}>
+        <SegmentedControl
+          label={t('tabs')}
+          options={TABS.map((value) => ({ value, label: t(`tab.${value}`) }))}
+          value={tab}
+          onChange={setTab}
+          style={styles.panel}
+        />
+        {isCompact && <AdjacentPointArrows point={point} onSelectPoint={onSelectPoint} />}
+      </View>
       {/* The key resets the scroll position for each point. */}
       <View key={pointCode} style={styles.panel}>
         {tab === 'overview' ? (
@@ -90,7 +91,13 @@ export function PointDetail({
 
 const useStyles = createStyles(({ spacing }) => ({
   panel: { flex: 1 },
-  spaciousPanel: { paddingTop: spacing.lg },
-  tabs: { marginHorizontal: spacing.xl, marginBottom: spacing.xs },
-  spaciousTabs: { marginTop: spacing.md },
+  dockedPanel: { paddingTop: spacing.lg },
+  tabRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
+  compactTabRow: { paddingTop: spacing.sm, paddingRight: spacing.sm },
 }));

@@ -12,11 +12,11 @@ function createHandlers() {
   };
 }
 
-function renderDetail(pointCode, { language, ...props } = {}) {
+function renderDetail(pointCode, { language, state, ...props } = {}) {
   const handlers = createHandlers();
   const result = renderWithProviders(
     <PointDetail pointCode={pointCode} {...handlers} {...props} />,
-    { language, window: TABLET_WINDOW },
+    { language, state, window: TABLET_WINDOW },
   );
   return { ...result, handlers };
 }
@@ -24,6 +24,9 @@ function renderDetail(pointCode, { language, ...props } = {}) {
 function pressControl(role, name) {
   fireEvent.press(screen.getByRole(role, { name }));
 }
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
 
 describe('PointDetail', () => {
   test('shows the names, code and location', () => {
@@ -69,6 +72,12 @@ describe('PointDetail', () => {
 
     expect(crossings.getAllByRole('button')).toHaveLength(3);
     expect(handlers.onHighlightMeridian).toHaveBeenCalledWith('KI');
+  });
+
+  test('marks the highlighted meridian as selected', () => {
+    renderDetail('SP6', { state: { viewer: { highlightedMeridianId: 'KI' } } });
+
+    expect(screen.getByRole('button', { selected: true })).toHaveTextContent('Kidney');
   });
 
   test('omits the sections that a point has no data for', () => {

@@ -8,20 +8,26 @@ import { PointCell } from './PointCell';
 
 const FIVE_SHU_TYPES = ['well', 'spring', 'stream', 'river', 'sea'];
 const COLUMN_TYPES = [...FIVE_SHU_TYPES, 'source', 'connecting', 'cleft', 'frontMu', 'backShu'];
-const COLUMN_WIDTH = 100;
+const HEADING_WIDTH = 110;
+const COLUMN_WIDTH = 94;
 
 /** A row whose first cell stays in view, by moving with the horizontal offset `scrollX`. */
 function TableRow({ scrollX, heading, renderCell }) {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  const width = COLUMN_WIDTH * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  const scale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
   return (
     <View role="row" style={styles.row}>
-      <Animated.View style={[styles.rowHeading, { width, transform: [{ translateX: scrollX }] }]}>
+      <Animated.View
+        style={[
+          styles.rowHeading,
+          { width: HEADING_WIDTH * scale, transform: [{ translateX: scrollX }] },
+        ]}
+      >
         {heading}
       </Animated.View>
       {COLUMN_TYPES.map((type) => (
-        <View key={type} style={[styles.cell, { width }]}>
+        <View key={type} style={[styles.cell, { width: COLUMN_WIDTH * scale }]}>
           {renderCell(type)}
         </View>
       ))}

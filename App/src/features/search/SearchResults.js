@@ -11,6 +11,7 @@ import { createStyles } from '../../theme';
 import { createResultRows } from './createResultRows';
 
 function MeridianRow({ meridian, onPress }) {
+  const styles = useStyles();
   const { t } = useTranslation('search');
   const { id, nameZh, nameEn, pinyin, color, pointCodes } = meridian;
   return (
@@ -20,6 +21,7 @@ function MeridianRow({ meridian, onPress }) {
       description={t('meridianSummary', { nameZh, pinyin, count: pointCodes.length })}
       trailing={<Icon icon={ChevronRight} color="textSecondary" />}
       onPress={() => onPress(id)}
+      style={styles.meridian}
     />
   );
 }
@@ -104,6 +106,8 @@ export function SearchResults({ query, matches, indications, onSelectPoint, onSe
 
 const useStyles = createStyles(({ colors, spacing }) => ({
   content: { flexGrow: 1, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
+  // Centres the swatch over the narrower dots of the point rows.
+  meridian: { marginLeft: -spacing.xs, gap: spacing.sm },
   notice: { marginVertical: spacing.sm },
   indication: { borderBottomWidth: 1, borderColor: colors.border },
 }));
