@@ -17,7 +17,8 @@ const INDICATION_INDICES = new Map(INDICATIONS.map(({ id }, index) => [id, index
 /** The tuple that src/domain/classics/excerpts.js reads. */
 function packLink({ chapterIndex, kind, indicationIds, layout }) {
   const facts = [chapterIndex, kind, indicationIds.map((id) => INDICATION_INDICES.get(id))];
-  return layout ? [...facts, layout.passageIndex, layout.nameRange, layout.omissions] : facts;
+  if (!layout) return facts;
+  return [...facts, layout.shardId, layout.passageIndex, layout.nameRange, layout.omissions];
 }
 
 /** A point's links are one JSON string: it is parsed on demand, and is smaller as bytecode. */
@@ -32,11 +33,11 @@ function writeLinkShards(linksByPoint) {
   }
 }
 
-function writePassages(passagesByBook) {
+function writePassages(passagesByShard) {
   const characters = new Set();
-  for (const [bookId, passages] of Object.entries(passagesByBook)) {
-    const texts = [...passages.keys()];
-    writeGeneratedJson(`classics/passages-${bookId}.json`, texts);
+  for (const shardId of new Set([...ACUPOINTS.map(({ meridianId }) => meridianId), 'shared'])) {
+    const texts = [...(passagesByShard[shardId]?.keys() ?? [])];
+    writeGeneratedJson(`classics/passages-${shardId}.json`, texts);
     for (const character of texts.join('')) characters.add(character);
   }
   const original = [...characters].filter((character) => simplifyText(character) !== character);
@@ -79,7 +80,7 @@ export async function buildClassics() {
   if (!isAvailable) {
     console.warn(`content: building without the book text: ${reason}. ${SUPPLY_INSTRUCTIONS}`);
   }
-  const { chapters, passagesByBook, linksByPoint } = collectLinks(
+  const { chapters, passagesByShard, linksByPoint } = collectLinks(
     Object.entries(BOOK_IDS_BY_EDITION).map(([editionId, bookId]) => ({
       bookId,
       indexedChapters: readIndex(editionId),
@@ -88,7 +89,7 @@ export async function buildClassics() {
   );
   writeGeneratedJson('classics/chapters.json', chapters);
   writeLinkShards(linksByPoint);
-  writePassages(passagesByBook);
+  writePassages(passagesByShard);
   writeIndications(linksByPoint);
   writeGeneratedJson('classics/status.json', { hasText: isAvailable });
 }

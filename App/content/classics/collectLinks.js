@@ -2,14 +2,23 @@ import { selectOmissions } from './abridgePassage.js';
 import { cutPassage } from './cutPassage.js';
 import { simplifyText } from './editions/simplifyText.js';
 
-/** Stores the passage of `statement` once in `passages`, and returns its layout for each mention. */
-function layOutStatement(statement, characters, passages) {
+/** A passage is stored with its meridian, or as 'shared' if its points lie on several. */
+function getShardId({ mentions }) {
+  const meridianIds = new Set(mentions.map(({ pointCode }) => pointCode.slice(0, 2)));
+  return meridianIds.size === 1 ? [...meridianIds][0] : 'shared';
+}
+
+/** Stores the passage of `statement` once, and returns its layout for each mention. */
+function layOutStatement(statement, characters, passagesByShard) {
   const { text, convertRange } = cutPassage(characters, statement.passage);
+  const shardId = getShardId(statement);
+  const passages = (passagesByShard[shardId] ??= new Map());
   if (!passages.has(text)) passages.set(text, passages.size);
   const clause = statement.clause && convertRange(statement.clause);
   return statement.mentions.map((mention) => {
     const name = convertRange(mention);
     return {
+      shardId,
       passageIndex: passages.get(text),
       nameRange: [name.start, name.end],
       omissions: selectOmissions(text, name, clause),
@@ -18,20 +27,19 @@ function layOutStatement(statement, characters, passages) {
 }
 
 /**
- * Joins `sources`, `[{ bookId, indexedChapters, edition }]`, into `{ chapters, passagesByBook,
+ * Joins `sources`, `[{ bookId, indexedChapters, edition }]`, into `{ chapters, passagesByShard,
  * linksByPoint }`. A link has a `layout` only where `edition` is not null.
  */
 export function collectLinks(sources) {
   const chapters = [];
-  const passagesByBook = {};
+  const passagesByShard = {};
   const linksByPoint = {};
   for (const { bookId, indexedChapters, edition } of sources) {
-    const passages = (passagesByBook[bookId] ??= new Map());
     for (const { chapterIndex, volume, number, title, statements } of indexedChapters) {
       chapters.push({ bookId, volume, number, original: title, simplified: simplifyText(title) });
       const characters = edition && Array.from(edition.chapters[chapterIndex].text);
       for (const statement of statements) {
-        const layouts = characters && layOutStatement(statement, characters, passages);
+        const layouts = characters && layOutStatement(statement, characters, passagesByShard);
         statement.mentions.forEach(({ pointCode }, mentionIndex) => {
           (linksByPoint[pointCode] ??= []).push({
             bookId,
@@ -45,5 +53,5 @@ export function collectLinks(sources) {
       }
     }
   }
-  return { chapters, passagesByBook, linksByPoint };
+  return { chapters, passagesByShard, linksByPoint };
 }

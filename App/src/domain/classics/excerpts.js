@@ -25,7 +25,8 @@ function simplifyText(text) {
   return result;
 }
 
-function createText(passage, nameRange, omissions, script) {
+function createText([shardId, passageIndex, nameRange, omissions], script) {
+  const passage = loadPassages(shardId)[passageIndex];
   const convert = script === 'simplified' ? simplifyText : (text) => text;
   const { text, expansions } = abridgePassage(passage, omissions);
   return {
@@ -49,9 +50,8 @@ export function getExcerpts(pointCode, { script = 'simplified' } = {}) {
   const chapters = loadChapters();
   const indications = loadIndications();
   return loadLinks(pointCode).map((link, index) => {
-    const [chapterIndex, kind, indicationIndices, passageIndex, nameRange, omissions] = link;
+    const [chapterIndex, kind, indicationIndices, ...layout] = link;
     const chapter = chapters[chapterIndex];
-    const passage = loadPassages(chapter.bookId)[passageIndex];
     return {
       id: `${pointCode}-${index}`,
       pointCode,
@@ -61,7 +61,7 @@ export function getExcerpts(pointCode, { script = 'simplified' } = {}) {
       chapter: chapter[script],
       kind,
       indicationIds: indicationIndices.map((indicationIndex) => indications[indicationIndex].id),
-      ...(passage ? createText(passage, nameRange, omissions, script) : NO_TEXT),
+      ...(layout.length > 0 ? createText(layout, script) : NO_TEXT),
     };
   });
 }

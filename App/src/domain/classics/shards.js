@@ -18,13 +18,21 @@ const LINK_SHARD_LOADERS = {
 };
 
 const PASSAGE_LOADERS = {
-  lingshu: () => require('../../../generated/classics/passages-lingshu.json'),
-  jiayi: () => require('../../../generated/classics/passages-jiayi.json'),
-  dacheng: () => require('../../../generated/classics/passages-dacheng.json'),
-  zisheng: () => require('../../../generated/classics/passages-zisheng.json'),
-  daquan: () => require('../../../generated/classics/passages-daquan.json'),
-  wendui: () => require('../../../generated/classics/passages-wendui.json'),
-  juying: () => require('../../../generated/classics/passages-juying.json'),
+  LU: () => require('../../../generated/classics/passages-LU.json'),
+  LI: () => require('../../../generated/classics/passages-LI.json'),
+  ST: () => require('../../../generated/classics/passages-ST.json'),
+  SP: () => require('../../../generated/classics/passages-SP.json'),
+  HT: () => require('../../../generated/classics/passages-HT.json'),
+  SI: () => require('../../../generated/classics/passages-SI.json'),
+  BL: () => require('../../../generated/classics/passages-BL.json'),
+  KI: () => require('../../../generated/classics/passages-KI.json'),
+  PC: () => require('../../../generated/classics/passages-PC.json'),
+  TE: () => require('../../../generated/classics/passages-TE.json'),
+  GB: () => require('../../../generated/classics/passages-GB.json'),
+  LR: () => require('../../../generated/classics/passages-LR.json'),
+  GV: () => require('../../../generated/classics/passages-GV.json'),
+  CV: () => require('../../../generated/classics/passages-CV.json'),
+  shared: () => require('../../../generated/classics/passages-shared.json'),
 };
 
 /** Returns the packed links of `pointCode`, most useful first; none for an unknown code. */
@@ -33,8 +41,9 @@ export function loadLinks(pointCode) {
   return JSON.parse(shard?.[pointCode] ?? '[]');
 }
 
-export function loadPassages(bookId) {
-  return PASSAGE_LOADERS[bookId]();
+/** `shardId` is a meridian id, or 'shared' for the passages that name points of several. */
+export function loadPassages(shardId) {
+  return PASSAGE_LOADERS[shardId]();
 }
 
 export function loadChapters() {
