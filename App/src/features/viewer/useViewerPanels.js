@@ -9,6 +9,8 @@ import { meridianHighlighted, pointSelected } from '../../store/viewerSlice';
 import { useIsWideLayout } from '../../theme';
 import { canDockBothPanels } from './getViewerLayout';
 
+const MAX_WHOLE_BODY_ZOOM = 1.2;
+
 /** Decides which panels of a viewer `width` dp wide are open, and returns the actions that change them. */
 export function useViewerPanels(width) {
   const dispatch = useDispatch();
@@ -33,7 +35,8 @@ export function useViewerPanels(width) {
 
   // An effect, so that the scene has the insets of the opened panel before the flight is planned.
   useEffect(() => {
-    if (flight) viewportController.flyToPoint(flight.pointCode);
+    if (flight?.pointCode) viewportController.flyToPoint(flight.pointCode);
+    if (flight?.region) viewportController.showRegion(flight.region);
   }, [flight, viewportController]);
 
   const selectPoint = useCallback(
@@ -78,7 +81,10 @@ export function useViewerPanels(width) {
 
   function toggleSeeThrough() {
     dispatch(seeThroughToggled());
-    if (!isSeeThrough) openTool('seeThrough');
+    if (isSeeThrough) return;
+    openTool('seeThrough');
+    // From the whole-body view, the organs are too small to tell apart.
+    if (viewportController.getCamera().zoom <= MAX_WHOLE_BODY_ZOOM) setFlight({ region: 'trunk' });
   }
 
   const closeTool = () => setRequestedTool(null);
