@@ -69,7 +69,8 @@ export function AtlasScene({ controller, insets = NO_INSETS, onLowDetailFallback
     if (stage === 'low') reportFallback();
     if (stage !== 'full') return undefined;
     const subscription = AppState.addEventListener('memoryWarning', handleFailure);
-    return () => subscription.remove();
+    // A platform that has no such event returns no subscription.
+    return () => subscription?.remove();
   }, [stage, handleFailure]);
 
   useEffect(

@@ -6,6 +6,9 @@ import { useFrame, useThree } from './fiber';
 /** A positive priority makes Fiber leave rendering to the callback. */
 const RENDER_PRIORITY = 1;
 
+/** The GL surface is resized, and so cleared, some time after the layout changes. */
+const RESIZE_REDRAW_DELAY_MS = 250;
+
 /** Reading the GL error state waits for the GPU, so it is done only after uploads. */
 function throwIfOutOfMemory(context) {
   if (context.getError() === context.OUT_OF_MEMORY) {
@@ -17,6 +20,7 @@ function throwIfOutOfMemory(context) {
 export function FrameRenderer({ controller, onFirstFrame, onError }) {
   const { rig, invalidated } = controller.scene;
   const invalidate = useThree((state) => state.invalidate);
+  const { width, height } = useThree((state) => state.size);
   const uploadedGeometryCountRef = useRef(0);
 
   useEffect(() => {
@@ -31,6 +35,11 @@ export function FrameRenderer({ controller, onFirstFrame, onError }) {
       appStateSubscription.remove();
     };
   }, [rig, invalidated, invalidate]);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => invalidate(), RESIZE_REDRAW_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [width, height, invalidate]);
 
   useFrame(({ gl: renderer, scene, camera }) => {
     rig.advance();

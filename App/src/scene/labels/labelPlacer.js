@@ -5,6 +5,7 @@ import { createOccupancyGrid } from './occupancyGrid';
 const EDGE_MARGIN_DP = 4;
 const BODY_MARGIN_DP = 3;
 const LEADER_STUB_DP = 12;
+const MAX_SHIFT_WIDTH_RATIO = 0.27;
 const VERTICAL_OFFSET_COST = 1.1;
 
 /** A leader is tested against other markers from this far beyond its own. */
@@ -86,6 +87,8 @@ export function createLabelPlacer(view, spheres, markerAnchors, obstacles) {
   const [offBodyGrid, onSkinGrid, labelGrid] = grids;
   const markerGrid = createOccupancyGrid(bounds);
   const leaders = [];
+  const maxShift = Math.min(OFF_BODY_SEARCH.maxShift, bounds.width * MAX_SHIFT_WIDTH_RATIO);
+  const offBodySearch = { ...OFF_BODY_SEARCH, maxShift };
 
   for (const { center, radius } of spheres) {
     const { x, y, depth } = projectPosition(view, center);
@@ -125,7 +128,7 @@ export function createLabelPlacer(view, spheres, markerAnchors, obstacles) {
 
   /** Prefers room beside the body, and with `canCoverSkin` takes room next to the marker too. */
   function findPlacement(request, canCoverSkin) {
-    const offBodyPlacements = listSidePlacements(offBodyGrid, request, OFF_BODY_SEARCH);
+    const offBodyPlacements = listSidePlacements(offBodyGrid, request, offBodySearch);
     return (
       offBodyPlacements.find(isIdeal) ??
       (canCoverSkin
