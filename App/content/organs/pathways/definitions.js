@@ -22,7 +22,7 @@ export const PATHWAY_BRANCHES = {
   LU: [
     {
       sides: UNPAIRED,
-      waypoints: ['middleBurner', 'transverseColon', 'pylorus', 'cardia', 'diaphragm'],
+      waypoints: ['middleBurner', 'transverseColon', 'antrum', 'cardia', 'diaphragm'],
     },
     {
       sides: BOTH_SIDES,
@@ -51,7 +51,7 @@ export const PATHWAY_BRANCHES = {
     { sides: UNPAIRED, waypoints: ['transverseColon', 'spleen', 'stomach', 'cardia', 'diaphragm'] },
     {
       sides: BOTH_SIDES,
-      waypoints: ['diaphragm', 'oesophagus', 'trachea', 'throat', 'tongueRoot'],
+      waypoints: ['diaphragm', 'besideOesophagus', 'besideTrachea', 'throat', 'tongueRoot'],
     },
     { sides: LEFT_SIDE, waypoints: ['stomach', 'diaphragmDome', 'heart'] },
   ],
@@ -60,7 +60,7 @@ export const PATHWAY_BRANCHES = {
     { sides: UNPAIRED, waypoints: ['heartSystem', 'diaphragm', 'smallIntestine'] },
     {
       sides: BOTH_SIDES,
-      waypoints: ['heartSystem', 'trachea', 'throat', 'nasopharynx', 'eyeSystem'],
+      waypoints: ['heartSystem', 'besideTrachea', 'throat', 'nasopharynx', 'eyeSystem'],
     },
     { sides: BOTH_SIDES, waypoints: ['heartSystem', 'lungRoot', 'lung', 'HT1'] },
   ],
@@ -77,7 +77,7 @@ export const PATHWAY_BRANCHES = {
     { sides: BOTH_SIDES, waypoints: ['lumbarSpine', 'kidney', 'ureter', 'bladder', 'KI11'] },
     { sides: RIGHT_SIDE, waypoints: ['kidney', 'liver', 'lungBase', 'lung'] },
     { sides: LEFT_SIDE, waypoints: ['kidney', 'lungBase', 'lung'] },
-    { sides: BOTH_SIDES, waypoints: ['lung', 'lungRoot', 'trachea', 'throat', 'tongueRoot'] },
+    { sides: BOTH_SIDES, waypoints: ['lung', 'lungRoot', 'besideTrachea', 'throat', 'tongueRoot'] },
     { sides: LEFT_SIDE, waypoints: ['lung', 'heart', 'upperBurner'] },
   ],
   PC: [
@@ -93,7 +93,10 @@ export const PATHWAY_BRANCHES = {
       sides: UNPAIRED,
       waypoints: ['upperBurner', 'pericardium', 'diaphragm', 'middleBurner', 'lowerBurner'],
     },
-    { sides: BOTH_SIDES, waypoints: ['upperBurner', 'lungRoot', SUPRACLAVICULAR_FOSSA, 'TE16'] },
+    {
+      sides: BOTH_SIDES,
+      waypoints: ['upperBurner', 'besideTrachea', SUPRACLAVICULAR_FOSSA, 'TE16'],
+    },
     { sides: BOTH_SIDES, waypoints: ['TE17', INNER_EAR, 'TE21'] },
   ],
   GB: [

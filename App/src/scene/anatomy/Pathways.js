@@ -12,7 +12,7 @@ import { RENDER_ORDER } from '../renderOrder';
 
 /** Without the depth test, a pathway stays visible inside and behind the organs. */
 const MATERIAL_OPTIONS = { isDashed: true, depthTest: false };
-const LINE_SHAPE = { widthMetres: 0.0045, minWidthDp: 3, maxWidthDp: 6 };
+const LINE_SHAPE = { widthMetres: 0.004, minWidthDp: 2.6, maxWidthDp: 6, hasArrows: true };
 
 export function Pathways({ archive, pathwayIds }) {
   const invalidate = useThree((state) => state.invalidate);

@@ -1,8 +1,5 @@
-import { BufferAttribute } from 'three';
-import { MeshBVH } from 'three-mesh-bvh';
-import { getSerializedBvh } from '../../domain/binary/bodyArchive';
 import { unpackBuffers } from '../../domain/binary/bufferArchive';
-import { createGeometry } from '../meshes/createGeometry';
+import { createOrganBvh } from './pickOrgan';
 
 const ASSETS = {
   full: require('../../../generated/organs-full.bin'),
@@ -17,9 +14,5 @@ export async function loadAnatomy(loadAssetBytes, detailLevel) {
       unpackBuffers(await loadAssetBytes(ASSETS[name])),
     ),
   );
-  const geometry = createGeometry({
-    index: organs.arrays.index,
-    attributes: { position: new BufferAttribute(organs.arrays.position, 3) },
-  });
-  return { organs, pathways, bvh: MeshBVH.deserialize(getSerializedBvh(organs), geometry) };
+  return { organs, pathways, bvh: createOrganBvh(organs) };
 }

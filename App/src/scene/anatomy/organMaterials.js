@@ -64,7 +64,7 @@ const TISSUE_FRAGMENT_SHADER = /* glsl */ `
 const REGION_FRAGMENT_SHADER = /* glsl */ `
   void main() {
     float grazing = 1.0 - clamp(dot(normalize(vNormal), vToCamera), 0.0, 1.0);
-    gl_FragColor = sRGBTransferOETF(vec4(vColor, 0.14 + 0.6 * grazing * grazing));
+    gl_FragColor = sRGBTransferOETF(vec4(vColor, 0.1 + 0.65 * grazing * grazing));
   }
 `;
 
