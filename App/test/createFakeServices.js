@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import { createFakeClassicsLibrary } from './createFakeClassicsLibrary';
+import { createFakeFeedbackClient } from './createFakeFeedbackClient';
 import { createFakeFiles } from './createFakeFiles';
+import { createFakeNetwork } from './createFakeNetwork';
 import { createFakeStorage } from './createFakeStorage';
 
 function createFakeViewportController() {
@@ -22,9 +24,11 @@ export function createFakeServices(overrides) {
     appVersion: '1.0.0',
     classicsLibrary: createFakeClassicsLibrary(),
     createId: randomUUID,
+    feedbackClient: createFakeFeedbackClient(),
     files: createFakeFiles(),
     loadAssetBytes: async (assetPath) => new Uint8Array(fs.readFileSync(assetPath)),
     location: { getPosition: jest.fn() },
+    network: createFakeNetwork(),
     share: { shareImage: jest.fn(async () => {}) },
     storage: createFakeStorage(),
     viewportController: createFakeViewportController(),

@@ -4,6 +4,7 @@ import { drawingSlice } from './drawingSlice';
 import { feedbackSlice } from './feedbackSlice';
 import { layersSlice } from './layersSlice';
 import { PERSISTED_SCHEMAS } from './persistedSchemas';
+import { persistenceSlice, writeFailed, writeSucceeded } from './persistenceSlice';
 import { persistSlice } from './persistSlice';
 import { savedViewsSlice } from './savedViewsSlice';
 import { searchSlice } from './searchSlice';
@@ -18,6 +19,7 @@ const SLICES = [
   drawingSlice,
   feedbackSlice,
   layersSlice,
+  persistenceSlice,
   savedViewsSlice,
   searchSlice,
   seeThroughSlice,
@@ -33,11 +35,16 @@ export function createStore(services, preloadedState) {
   for (const slice of SLICES) {
     const schema = PERSISTED_SCHEMAS[slice.name];
     reducer[slice.name] = schema
-      ? persistSlice(slice, { storage: services.storage, schema })
+      ? persistSlice(slice, {
+          storage: services.storage,
+          schema,
+          onWriteSuccess: () => store.dispatch(writeSucceeded(slice.name)),
+          onWriteError: () => store.dispatch(writeFailed(slice.name)),
+        })
       : slice.reducer;
   }
 
-  return configureStore({
+  const store = configureStore({
     reducer,
     preloadedState,
     // The development checks walk every stroke on each action, and reject redux-persist's actions.
@@ -48,4 +55,5 @@ export function createStore(services, preloadedState) {
         serializableCheck: false,
       }),
   });
+  return store;
 }

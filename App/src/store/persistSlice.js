@@ -4,11 +4,13 @@ import { getStoredState, KEY_PREFIX, persistReducer } from 'redux-persist';
 const FORMAT_VERSION = 1;
 
 /**
- * Returns the reducer of `slice`, with the fields of `schema` (Joi schemas by name) persisted in `storage`.
+ * Returns the reducer of `slice`, with the fields of `schema` (Joi schemas by name) persisted in
+ * `storage`. Each write ends in a call of `onWriteSuccess` or `onWriteError`.
+ *
  * Stored state is never lost to defaults: an invalid record is first copied to
  * `unreadable:<slice name>:<epoch ms>`, and a record that cannot be read is not written to.
  */
-export function persistSlice(slice, { storage, schema, onWriteError }) {
+export function persistSlice(slice, { storage, schema, onWriteSuccess, onWriteError }) {
   let isWritable = false;
 
   const guardedStorage = {
@@ -17,6 +19,7 @@ export function persistSlice(slice, { storage, schema, onWriteError }) {
     async setItem(key, value) {
       if (!isWritable) throw new Error(`${key} was not read, so it is not overwritten`);
       await storage.setItem(key, value);
+      onWriteSuccess();
     },
   };
 

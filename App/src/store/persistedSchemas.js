@@ -5,6 +5,20 @@ import { YUNQI_OPTION_VALUES } from './yunqiSlice';
 
 const strings = Joi.array().items(Joi.string());
 
+const feedbackDraft = Joi.object({
+  message: Joi.string().allow('').required(),
+  pointCode: Joi.string().allow(null).required(),
+});
+
+const feedbackItem = feedbackDraft.keys({
+  id: Joi.string().required(),
+  createdAt: Joi.string().required(),
+  status: Joi.valid('queued', 'sent', 'failed').required(),
+  attemptCount: Joi.number().required(),
+  httpStatus: Joi.number(),
+  draft: feedbackDraft.allow(null),
+});
+
 function createRangeSchema({ min, max }) {
   return Joi.number().min(min).max(max);
 }
@@ -44,5 +58,5 @@ export const PERSISTED_SCHEMAS = {
     viewId: Joi.string().allow(null),
     savedStrokeIds: strings,
   },
-  feedback: {},
+  feedback: { draft: feedbackDraft, items: Joi.array().items(feedbackItem) },
 };
