@@ -12,6 +12,9 @@ const MIN_FACING = 0.15;
 const SATURATED_FACING = 0.85;
 const RING_RAY_COUNT = 8;
 
+/** Allows for triangles that reach farther into a cone than their vertices do. */
+const CLEAR_FACING_MARGIN = 0.06;
+
 /** Half-angles of the cone that must be free of other body parts, tried from the widest. */
 const CLEARANCE_DEGREES = [14, 7, 3, 0];
 
@@ -74,6 +77,22 @@ export function findViewpoint(bvh, position, normal) {
     }
   }
   return { azimuth: 0, elevation: 0, isConcealed: true };
+}
+
+/**
+ * Returns the cosine of the half-angle of the cone about `normal` that holds none of the body's
+ * `vertexPositions`. A camera that faces the point more than this sees it, with no need for a ray.
+ */
+export function findClearFacing(vertexPositions, position, normal) {
+  const origin = position.clone().addScaledVector(normal, SIGHT_LINE_OFFSET);
+  const direction = new Vector3();
+  let maxFacing = 0;
+  for (let offset = 0; offset < vertexPositions.length; offset += 3) {
+    direction.fromArray(vertexPositions, offset).sub(origin);
+    const height = direction.dot(normal);
+    if (height > 0) maxFacing = Math.max(maxFacing, height / direction.length());
+  }
+  return maxFacing + CLEAR_FACING_MARGIN;
 }
 
 /** Returns the size in metres of the area to frame around a left-side or midline `position`. */

@@ -1,6 +1,6 @@
 import { BoxGeometry, Vector3 } from 'three';
 import { MeshBVH } from 'three-mesh-bvh';
-import { findViewpoint } from './viewpoints.js';
+import { findClearFacing, findViewpoint } from './viewpoints.js';
 
 const ORIGIN = new Vector3();
 const LEFT = new Vector3(1, 0, 0);
@@ -27,4 +27,10 @@ test('the view goes round an obstacle with room to spare', () => {
 
 test('an enclosed point is concealed', () => {
   expect(findViewpoint(createBoxBvh(1, 0), ORIGIN, LEFT).isConcealed).toBe(true);
+});
+
+test('the clear cone ends just inside the vertex that is nearest to the normal', () => {
+  const vertexPositions = [-1, 0, 0, 3, 4, 0, 1, 0, 9];
+
+  expect(findClearFacing(vertexPositions, ORIGIN, LEFT)).toBeCloseTo(0.66);
 });

@@ -80,7 +80,7 @@ export function LoadedScene({
   const markerProps = { model, visibleMarkers, selectedMarker, pointSize };
 
   return (
-    <View ref={containerRef} collapsable={false} style={StyleSheet.absoluteFill}>
+    <>
       <SceneCanvas
         controller={controller}
         stateRef={canvasStateRef}
@@ -101,20 +101,23 @@ export function LoadedScene({
         {guide && <MeasurementGuide guide={guide} />}
         {children}
       </SceneCanvas>
-      {capturedFrameProps && (
-        <Image fadeDuration={0} style={StyleSheet.absoluteFill} {...capturedFrameProps} />
-      )}
-      <SceneOverlay
-        controller={controller}
-        highlightedMeridianId={highlightedMeridianId}
-        guideNotes={guide?.notes}
-        obstacles={labelObstacles}
-        pickOrganAlong={(ray) =>
-          isAnatomyVisible ? pickOrgan(anatomy, ray, seeThrough.organIds) : null
-        }
-        {...markerProps}
-        {...overlayProps}
-      />
-    </View>
+      {/* The Canvas stays outside: on Android, view-shot paints a GL view over everything else. */}
+      <View ref={containerRef} collapsable={false} style={StyleSheet.absoluteFill}>
+        {capturedFrameProps && (
+          <Image fadeDuration={0} style={StyleSheet.absoluteFill} {...capturedFrameProps} />
+        )}
+        <SceneOverlay
+          controller={controller}
+          highlightedMeridianId={highlightedMeridianId}
+          guideNotes={guide?.notes}
+          obstacles={labelObstacles}
+          pickOrganAlong={(ray) =>
+            isAnatomyVisible ? pickOrgan(anatomy, ray, seeThrough.organIds) : null
+          }
+          {...markerProps}
+          {...overlayProps}
+        />
+      </View>
+    </>
   );
 }

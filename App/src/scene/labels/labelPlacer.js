@@ -6,7 +6,6 @@ const EDGE_MARGIN_DP = 4;
 const BODY_MARGIN_DP = 3;
 const LEADER_STUB_DP = 12;
 const MAX_SHIFT_WIDTH_RATIO = 0.27;
-const VERTICAL_OFFSET_COST = 1.1;
 
 /** A leader is tested against other markers from this far beyond its own. */
 const OWN_MARKER_CLEARANCE_DP = 10;
@@ -21,8 +20,12 @@ function getTurn(a, b, c) {
   return (b.x - a.x) * (c.y - a.y) - (b.y - a.y) * (c.x - a.x);
 }
 
-function doSegmentsCross([a, b], [c, d]) {
-  return getTurn(a, b, c) * getTurn(a, b, d) < 0 && getTurn(c, d, a) * getTurn(c, d, b) < 0;
+/** Compares the first segments of two leaders. It runs for every pair, so it avoids iterators. */
+function doLeadersCross(a, b) {
+  return (
+    getTurn(a[0], a[1], b[0]) * getTurn(a[0], a[1], b[1]) < 0 &&
+    getTurn(b[0], b[1], a[0]) * getTurn(b[0], b[1], a[1]) < 0
+  );
 }
 
 /** Returns the leader line through `points`, starting at the edge of the anchor's marker. */
@@ -31,26 +34,38 @@ function createLeader({ x, y, radius }, ...points) {
   return [{ x: x + (points[0].x - x) * fraction, y: y + (points[0].y - y) * fraction }, ...points];
 }
 
-function listSidePlacements(grid, { anchor, width, height }, { gap, maxShift, rowOffsets }) {
-  const placements = [];
-  for (const rowOffset of rowOffsets) {
-    const centerY = anchor.y + rowOffset * height;
-    const y = centerY - height / 2;
-    for (const direction of [1, -1]) {
-      const startX = anchor.x + direction * (anchor.radius + gap) - (direction < 0 ? width : 0);
-      const x = grid.slideRect({ x: startX, y, width, height }, direction, maxShift);
-      if (x === null) continue;
-      const edgeX = direction < 0 ? x + width : x;
-      const elbowX = edgeX - direction * Math.min(LEADER_STUB_DP, gap / 3);
-      placements.push({
-        rect: { x, y, width, height },
-        direction,
-        leader: createLeader(anchor, { x: elbowX, y: centerY }, { x: edgeX, y: centerY }),
-        cost: Math.abs(edgeX - anchor.x) + VERTICAL_OFFSET_COST * Math.abs(centerY - anchor.y),
-      });
-    }
+function getSidePlacement(
+  grid,
+  { anchor, width, height },
+  { gap, maxShift },
+  rowOffset,
+  direction,
+) {
+  const centerY = anchor.y + rowOffset * height;
+  const y = centerY - height / 2;
+  const startX = anchor.x + direction * (anchor.radius + gap) - (direction < 0 ? width : 0);
+  const x = grid.slideRect({ x: startX, y, width, height }, direction, maxShift);
+  if (x === null) return null;
+  const edgeX = direction < 0 ? x + width : x;
+  const elbowX = edgeX - direction * Math.min(LEADER_STUB_DP, gap / 3);
+  return {
+    rect: { x, y, width, height },
+    direction,
+    leader: createLeader(anchor, { x: elbowX, y: centerY }, { x: edgeX, y: centerY }),
+    reach: Math.abs(edgeX - anchor.x),
+  };
+}
+
+/** Returns the first placement that `isAcceptable`, trying the nearer side of each row in turn. */
+function findSidePlacement(grid, request, search, isAcceptable) {
+  for (const rowOffset of search.rowOffsets) {
+    const right = getSidePlacement(grid, request, search, rowOffset, 1);
+    const left = getSidePlacement(grid, request, search, rowOffset, -1);
+    const sides = left?.reach < right?.reach ? [left, right] : [right, left];
+    const placement = sides.find((side) => side && isAcceptable(side));
+    if (placement) return placement;
   }
-  return placements.sort((a, b) => a.cost - b.cost);
+  return null;
 }
 
 /** For a label too wide to stand beside its anchor: above or below it. */
@@ -104,7 +119,7 @@ export function createLabelPlacer(view, spheres, markerAnchors, obstacles) {
 
   function hasClearLeader({ leader }) {
     return (
-      !leaders.some((other) => doSegmentsCross(leader, other)) &&
+      !leaders.some((other) => doLeadersCross(leader, other)) &&
       labelGrid.isSegmentFree(leader[0], leader[1])
     );
   }
@@ -128,23 +143,21 @@ export function createLabelPlacer(view, spheres, markerAnchors, obstacles) {
 
   /** Prefers room beside the body, and with `canCoverSkin` takes room next to the marker too. */
   function findPlacement(request, canCoverSkin) {
-    const offBodyPlacements = listSidePlacements(offBodyGrid, request, offBodySearch);
     return (
-      offBodyPlacements.find(isIdeal) ??
+      findSidePlacement(offBodyGrid, request, offBodySearch, isIdeal) ??
       (canCoverSkin
-        ? markOverSkin(listSidePlacements(onSkinGrid, request, ON_SKIN_SEARCH).find(isIdeal))
-        : offBodyPlacements.find(hasClearLeader))
+        ? markOverSkin(findSidePlacement(onSkinGrid, request, ON_SKIN_SEARCH, isIdeal))
+        : findSidePlacement(offBodyGrid, request, offBodySearch, hasClearLeader))
     );
   }
 
   /** Covers markers, and lets leaders cross, if there is no other room. */
   function findAnyPlacement(request) {
-    const listExtended = (grid) => listSidePlacements(grid, request, EXTENDED_SEARCH);
     return (
       findPlacement(request, false) ??
       markOverSkin(
-        listExtended(onSkinGrid).find(hasClearLeader) ??
-          listExtended(labelGrid)[0] ??
+        findSidePlacement(onSkinGrid, request, EXTENDED_SEARCH, hasClearLeader) ??
+          findSidePlacement(labelGrid, request, EXTENDED_SEARCH, () => true) ??
           findStackedPlacement(labelGrid, bounds, request),
       )
     );

@@ -1,3 +1,5 @@
+import { isInsideRect } from '../camera/view';
+
 const CELL_SIZE_DP = 8;
 const CIRCLE_BANDS_PER_RADIUS = 5;
 const FREE = 0;
@@ -25,9 +27,20 @@ export function createOccupancyGrid(bounds) {
     }
   }
 
+  /** Samples the corners only. Most circles lie inside larger ones that were added earlier. */
+  function isSquareOccupied(x, y, halfSize) {
+    const topRow = rows[toRow(y - halfSize)];
+    const bottomRow = rows[toRow(y + halfSize)];
+    if (!topRow || !bottomRow) return false;
+    const left = toColumn(x - halfSize);
+    const right = toColumn(x + halfSize);
+    return Boolean(topRow[left] && topRow[right] && bottomRow[left] && bottomRow[right]);
+  }
+
   /** Takes the circle in horizontal bands, so that a large one costs few square roots. */
   function addCircle(x, y, radius) {
-    if (x + radius < bounds.x || x - radius > bounds.x + bounds.width) return;
+    if (!isInsideRect({ x, y }, bounds, -radius)) return;
+    if (isSquareOccupied(x, y, radius)) return;
     const bandHeight = Math.max(radius / CIRCLE_BANDS_PER_RADIUS, 2 * CELL_SIZE_DP);
     const bottom = Math.min(y + radius, bounds.y + bounds.height);
     for (let top = Math.max(y - radius, bounds.y); top < bottom; top += bandHeight) {

@@ -17,9 +17,14 @@ export function getFacing({ eye }, { position, normal }) {
   return (x * normal.x + y * normal.y + z * normal.z) / Math.sqrt(x * x + y * y + z * z);
 }
 
-/** Whether the body hides `site`, a `{ position, normal }` on the skin. Casts at most one ray. */
+/**
+ * Whether the body hides `site`, a `{ position, normal }` on the skin. It takes no ray if the site
+ * faces away, or faces the camera more than its prebuilt `clearFacing`.
+ */
 export function isOccluded(view, bvh, site) {
-  if (site.isConcealed || getFacing(view, site) <= 0) return true;
+  const facing = getFacing(view, site);
+  if (site.isConcealed || facing <= 0) return true;
+  if (facing > (site.clearFacing ?? 1)) return false;
   sightLine.origin.copy(site.position).addScaledVector(site.normal, SIGHT_LINE_OFFSET);
   sightLine.lookAt(view.eye);
   return bvh.raycastFirst(sightLine, DoubleSide) !== null;
