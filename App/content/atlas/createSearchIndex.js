@@ -95,11 +95,17 @@ function createSimplifiedCharacters(text) {
   return { ...Object.fromEntries(pairs), ...CHARACTER_VARIANTS };
 }
 
+function groupByFirstCharacter(keys) {
+  const groups = {};
+  for (const key of keys) (groups[key.text[0]] ??= []).push(key);
+  return groups;
+}
+
 /** Returns the data that `searchAtlas` reads. Keys are in atlas order, which breaks ranking ties. */
 export function createSearchIndex(points, meridians) {
   const keys = [...meridians.flatMap(createMeridianKeys), ...points.flatMap(createPointKeys)];
   return {
-    keys,
+    keysByFirstCharacter: groupByFirstCharacter(keys),
     codePrefixes: createCodePrefixes(),
     simplifiedCharacters: createSimplifiedCharacters(keys.map((key) => key.text).join('')),
   };

@@ -32,9 +32,7 @@ function normalizeQuery(text) {
 /** Returns a map from point code or meridian id to its lowest-cost `{ cost, alias }`. */
 function matchKeys(queryKey) {
   const matches = new Map();
-  if (queryKey === '') return matches;
-
-  for (const key of loadSearchIndex().keys) {
+  for (const key of loadSearchIndex().keysByFirstCharacter[queryKey.charAt(0)] ?? []) {
     if (!key.text.startsWith(queryKey)) continue;
     const cost =
       key.rank +
