@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { renderWithProviders } from '../../../test/renderWithProviders';
+import { TRANSITION_DURATION_MS } from '../../theme';
 import { Button } from '../Button';
 import { DateField } from '.';
 
@@ -26,8 +27,13 @@ function renderDateField(initialDate, options) {
 const typeDate = (text) => fireEvent.changeText(screen.getByLabelText('Date'), text);
 const pressControl = (label) => fireEvent.press(screen.getByLabelText(label));
 
-function openYearPage() {
+async function openCalendar() {
   pressControl('Open calendar');
+  await act(() => jest.advanceTimersByTimeAsync(TRANSITION_DURATION_MS * 2));
+}
+
+async function openYearPage() {
+  await openCalendar();
   pressControl(/choose a year/);
 }
 
@@ -83,26 +89,26 @@ test('steps by one day', () => {
   expect(onChange).toHaveBeenLastCalledWith('2024-02-29');
 });
 
-test('cannot step or page out of the range', () => {
+test('cannot step or page out of the range', async () => {
   renderDateField('1600-01-01');
   expect(screen.getByLabelText('Previous day')).toBeDisabled();
 
-  pressControl('Open calendar');
+  await openCalendar();
   expect(screen.getByLabelText('Previous month')).toBeDisabled();
 });
 
-test('pages by centuries to the last day of the range', () => {
+test('pages by centuries to the last day of the range', async () => {
   const onChange = renderDateField('2950-06-01');
-  openYearPage();
+  await openYearPage();
 
   ['Forward 100 years', '3000', 'Dec', '31 Dec 3000'].forEach(pressControl);
 
   expect(onChange).toHaveBeenLastCalledWith('3000-12-31');
 });
 
-test('jumps to a typed year', () => {
+test('jumps to a typed year', async () => {
   const onChange = renderDateField('2024-06-01');
-  openYearPage();
+  await openYearPage();
 
   fireEvent.changeText(screen.getByLabelText('Go to year'), '1600');
   ['Feb', '29 Feb 1600'].forEach(pressControl);
@@ -110,18 +116,18 @@ test('jumps to a typed year', () => {
   expect(onChange).toHaveBeenLastCalledWith('1600-02-29');
 });
 
-test('refuses a typed year outside the range', () => {
+test('refuses a typed year outside the range', async () => {
   renderDateField('2024-06-01');
-  openYearPage();
+  await openYearPage();
 
   fireEvent.changeText(screen.getByLabelText('Go to year'), '1599');
 
   expect(screen.getByRole('alert')).toHaveTextContent('The year must be from 1600 to 3000.');
 });
 
-test('Today is the new day after midnight', () => {
+test('Today is the new day after midnight', async () => {
   const onChange = renderDateField('2020-01-01');
-  pressControl('Open calendar');
+  await openCalendar();
 
   act(() => jest.advanceTimersByTime(60_000));
   pressControl('Today');

@@ -104,10 +104,18 @@ export function calculateTiming(input) {
   };
 }
 
-/** Returns the instant at which Xu's verse next opens a point after the hour of `timing`. */
-export function getNextNajiaInstant(timing) {
-  const hourNumber = timing.hourNumber + timing.methods.najia.nextOpening.hourCount;
-  return getHourStartInstant(hourNumber, timing.meanSolarOffsetMinutes);
+/** Returns `{ pointCode, instant }` of the next point that Linggui, Feiteng and Xu's verse open. */
+export function getNextOpenings({ hourNumber, meanSolarOffsetMinutes, methods }) {
+  const { linggui, feiteng } = calculateHour(hourNumber + 1).methods;
+  const createOpening = ({ pointCode, hourCount = 1 }) => ({
+    pointCode,
+    instant: getHourStartInstant(hourNumber + hourCount, meanSolarOffsetMinutes),
+  });
+  return {
+    linggui: createOpening({ pointCode: linggui.points[0].code }),
+    feiteng: createOpening({ pointCode: feiteng.points[0].code }),
+    najia: createOpening(methods.najia.nextOpening),
+  };
 }
 
 /** Returns the twelve hours of the day of `timing`, each with `startInstant` and `endInstant`. */

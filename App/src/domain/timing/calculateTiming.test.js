@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { SolarTime } from 'tyme4ts';
 import { getSolarTermInstant, MS_PER_MINUTE, toLocalDateTime } from '../calendar';
-import { calculateDaySchedule, calculateTiming, getNextNajiaInstant } from '.';
+import { calculateDaySchedule, calculateTiming, getNextOpenings } from '.';
 
 function calculateInBeijingTime(localDateTime, longitude = 120) {
   return calculateTiming({ localDateTime, longitude, utcOffsetMinutes: 480 });
@@ -137,10 +137,10 @@ describe('Najia', () => {
   });
 
   test('the longest closed run, on a 癸 day, ends at the 亥 hour with KI1', () => {
-    const timing = calculateInBeijingTime('2024-06-08T02:00');
+    const { najia } = getNextOpenings(calculateInBeijingTime('2024-06-08T02:00'));
 
-    expect(timing.methods.najia.nextOpening).toEqual({ pointCode: 'KI1', hourCount: 10 });
-    expect(toLocalDateTime(getNextNajiaInstant(timing), 480)).toMatch(/^2024-06-08T20:59/);
+    expect(najia.pointCode).toBe('KI1');
+    expect(toLocalDateTime(najia.instant, 480)).toMatch(/^2024-06-08T20:59/);
   });
 
   test('a stream point opens with the source point of its verse', () => {
@@ -155,6 +155,15 @@ test('Linggui counts a remainder of 0 as the divisor', () => {
   expect(calculateInBeijingTime('2024-06-01T08:00').methods.linggui).toMatchObject({
     remainder: 0,
     number: 9,
+  });
+});
+
+test("in the last hour of a day, the next openings are those of the next day's first hour", () => {
+  const nextDay = calculateInBeijingTime('2024-06-02T00:00');
+
+  expect(getNextOpenings(calculateInBeijingTime('2024-06-01T22:00'))).toMatchObject({
+    linggui: { pointCode: nextDay.linggui[0] },
+    feiteng: { pointCode: nextDay.feiteng[0] },
   });
 });
 

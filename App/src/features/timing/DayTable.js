@@ -7,12 +7,13 @@ import { createStyles, TOUCH_TARGET_SIZE } from '../../theme';
 import { PointLink } from './PointButtons';
 import { useTermNames } from './useTermNames';
 
-/** A column shows the points of `methodId` that have one of `roles`. */
 const NAJIA_ROLES = ['open', 'source', 'pairedDay', 'supplement'];
+
+/** A column shows the points of `methodId` that have one of `roles`. */
 const ALL_METHOD_COLUMNS = [
   { methodId: 'linggui', roles: ['open'], titleKey: 'shortMethod.linggui' },
   { methodId: 'feiteng', roles: ['open'], titleKey: 'shortMethod.feiteng' },
-  { methodId: 'najia', roles: NAJIA_ROLES, titleKey: 'shortMethod.najia', flex: 2 },
+  { methodId: 'najia', roles: NAJIA_ROLES, titleKey: 'shortMethod.najia', flex: 1.9 },
   { methodId: 'nazi', roles: ['reduce'], titleKey: 'table.reduce' },
   { methodId: 'nazi', roles: ['tonify'], titleKey: 'table.tonify' },
 ];
@@ -46,7 +47,7 @@ function PointCell({ column, hour, onSelectPoint }) {
   );
 }
 
-function HourRow({ hour, columns, isCompact, isSelected, onSelect, onSelectPoint }) {
+function HourRow({ hour, columns, isHourStacked, isSelected, onSelect, onSelectPoint }) {
   const styles = useStyles();
   const { t } = useTranslation('timing');
   const { hasPinyin, getPinyin, getPairedName } = useTermNames();
@@ -69,9 +70,9 @@ function HourRow({ hour, columns, isCompact, isSelected, onSelect, onSelectPoint
         aria-checked={isSelected}
         aria-label={t('table.rowLabel', { hour: getPairedName(hour.hourPillar), span: hour.span })}
         onPress={onSelect}
-        style={[styles.hourCell, isCompact ? styles.stackedHour : styles.inlineHour]}
+        style={[styles.hourCell, isHourStacked ? styles.stackedHour : styles.inlineHour]}
       >
-        <View style={[styles.hourNames, !isCompact && styles.half]}>
+        <View style={[styles.hourNames, !isHourStacked && styles.half]}>
           <Text variant="serifSmall" color={isSelected ? 'accent' : 'textPrimary'}>
             {hour.hourPillar}
           </Text>
@@ -84,7 +85,7 @@ function HourRow({ hour, columns, isCompact, isSelected, onSelect, onSelectPoint
         <Text
           variant={isSelected ? 'labelStrong' : 'footnote'}
           color={isSelected ? 'accent' : 'textSecondary'}
-          style={[styles.span, !isCompact && styles.half]}
+          style={[styles.span, !isHourStacked && styles.half]}
         >
           {hour.span}
         </Text>
@@ -96,12 +97,13 @@ function HourRow({ hour, columns, isCompact, isSelected, onSelect, onSelectPoint
   );
 }
 
-/** The twelve `hours`, each with its clock `span`. With `isCompact`, one method at a time. */
-export function DayTable({ hours, selectedHourIndex, isCompact, onSelectHour, onSelectPoint }) {
+/** The twelve `hours`, each with its clock `span`. `layout` comes from useTimingLayout. */
+export function DayTable({ hours, selectedHourIndex, layout, onSelectHour, onSelectPoint }) {
   const styles = useStyles();
   const { t } = useTranslation('timing');
   const [methodId, setMethodId] = useState(METHOD_IDS[0]);
-  const columns = isCompact ? getSingleMethodColumns(methodId) : ALL_METHOD_COLUMNS;
+  const { hasSingleMethodTable, isHourStacked } = layout;
+  const columns = hasSingleMethodTable ? getSingleMethodColumns(methodId) : ALL_METHOD_COLUMNS;
 
   function renderTitle(titleKey, style) {
     return (
@@ -113,7 +115,7 @@ export function DayTable({ hours, selectedHourIndex, isCompact, onSelectHour, on
 
   return (
     <Card style={styles.card}>
-      {isCompact && (
+      {hasSingleMethodTable && (
         <View style={styles.methodPicker}>
           <Text role="heading" variant="heading">
             {t('table.title')}
@@ -127,7 +129,7 @@ export function DayTable({ hours, selectedHourIndex, isCompact, onSelectHour, on
         </View>
       )}
       <View style={[styles.row, styles.titleRow]}>
-        {isCompact ? (
+        {isHourStacked ? (
           renderTitle('table.hour', styles.stackedHour)
         ) : (
           <View style={styles.inlineHour}>
@@ -140,7 +142,7 @@ export function DayTable({ hours, selectedHourIndex, isCompact, onSelectHour, on
       {hours.map((hour) => (
         <HourRow
           key={hour.hourIndex}
-          {...{ hour, columns, isCompact, onSelectPoint }}
+          {...{ hour, columns, isHourStacked, onSelectPoint }}
           isSelected={hour.hourIndex === selectedHourIndex}
           onSelect={() => onSelectHour(hour)}
         />
@@ -152,7 +154,12 @@ export function DayTable({ hours, selectedHourIndex, isCompact, onSelectHour, on
 const useStyles = createStyles(({ colors, spacing }) => ({
   card: { padding: spacing.sm },
   methodPicker: { gap: spacing.md, padding: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+  },
   titleRow: { paddingVertical: spacing.sm },
   hourRow: { borderTopWidth: 1, borderColor: colors.border },
   pressed: { backgroundColor: colors.surfaceVariant },

@@ -9,6 +9,7 @@ import { createStyles } from '../../theme';
 import { CityDialog } from './CityDialog';
 
 const MIN_FIELD_WIDTH = 220;
+const MAX_BUTTON_WIDTH = 400;
 
 // The numeric keypads have no minus sign on iOS. Android shows its full keyboard for this type.
 const SIGNED_INPUT_PROPS = {
@@ -58,11 +59,13 @@ export function LocationPanel({ form, onClose }) {
             isBusy={deviceLocation.status === 'locating'}
             isDisabled={deviceLocation.status === 'disabled'}
             onPress={deviceLocation.request}
+            style={styles.button}
           />
           <Button
             label={t('location.chooseCity')}
             icon={Building2}
             onPress={() => setIsCityDialogVisible(true)}
+            style={styles.button}
           />
         </View>
         {deviceLocation.status && (
@@ -120,6 +123,7 @@ const useStyles = createStyles(({ spacing }) => ({
   card: { gap: spacing.md, paddingTop: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, maxWidth: MAX_BUTTON_WIDTH },
   fields: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xxl, rowGap: spacing.md },
   field: { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH },
 }));

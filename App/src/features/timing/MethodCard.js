@@ -9,8 +9,15 @@ import { useTermNames } from './useTermNames';
 /** Nazi's horary and source points follow its reducing and tonifying points, as links. */
 const NAZI_ROW_COUNT = 2;
 
-/** One method's points and derivation. `nextOpeningTime` is the clock time of Najia's next point. */
-export function MethodCard({ methodId, method, nextOpeningTime, onSelectPoint, style }) {
+/** One method's points and derivation. `nextOpening` is optional: `{ pointCode, instant }`. */
+export function MethodCard({
+  methodId,
+  method,
+  nextOpening,
+  formatClockTime,
+  onSelectPoint,
+  style,
+}) {
   const styles = useStyles();
   const { t } = useTranslation('timing');
   const { hasPinyin, getPairedName } = useTermNames();
@@ -41,10 +48,10 @@ export function MethodCard({ methodId, method, nextOpeningTime, onSelectPoint, s
         {method.points.slice(rowCount).map(({ code, role }) => (
           <PointLink key={role} code={code} caption={t(`role.${role}`)} onPress={onSelectPoint} />
         ))}
-        {method.nextOpening && (
+        {nextOpening && (
           <PointLink
-            code={method.nextOpening.pointCode}
-            caption={t('najia.next', { time: nextOpeningTime })}
+            code={nextOpening.pointCode}
+            caption={t('nextOpening', { time: formatClockTime(nextOpening.instant) })}
             onPress={onSelectPoint}
           />
         )}
@@ -56,12 +63,18 @@ export function MethodCard({ methodId, method, nextOpeningTime, onSelectPoint, s
 const useStyles = createStyles(({ spacing }) => ({
   card: { gap: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  titles: { flex: 1 },
+  titles: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.xs,
+  },
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.lg,
-    marginTop: -spacing.sm,
+    columnGap: spacing.xxl,
+    marginTop: 'auto',
     marginBottom: -spacing.sm,
   },
 }));

@@ -44,7 +44,7 @@ export function PointRow({ code, role, onPress }) {
   );
 }
 
-/** A point in a line of text or a table cell, named in the label language, after `caption`. */
+/** A compact point, named in the label language, below an optional `caption`. */
 export function PointLink({ code, caption, onPress }) {
   const styles = useStyles();
   const getPointName = usePointName();
@@ -56,16 +56,18 @@ export function PointLink({ code, caption, onPress }) {
       style={styles.link}
     >
       {caption && (
-        <Text variant="footnote" color="textSecondary" style={styles.caption}>
+        <Text variant="caption" color="textSecondary">
           {caption}
         </Text>
       )}
-      <PointDot element={point.fiveElement} size={12} />
-      <View style={styles.names}>
-        <Text variant="serifSmall">{getPointName(point)}</Text>
-        <Text variant="footnote" color="textSecondary">
-          {code}
-        </Text>
+      <View style={styles.linkLine}>
+        <PointDot element={point.fiveElement} size={12} />
+        <View style={styles.names}>
+          <Text variant="serifSmall">{getPointName(point)}</Text>
+          <Text variant="footnote" color="textSecondary">
+            {code}
+          </Text>
+        </View>
       </View>
     </Touchable>
   );
@@ -90,12 +92,6 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     alignItems: 'baseline',
     columnGap: spacing.xs,
   },
-  link: {
-    maxWidth: '100%',
-    minHeight: TOUCH_TARGET_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs + spacing.xxs,
-  },
-  caption: { flexShrink: 1 },
+  link: { maxWidth: '100%', minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
+  linkLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + spacing.xxs },
 }));

@@ -80,9 +80,7 @@ export function SolarTimeCard({ timing, isEstimate }) {
           </Text>
         </View>
       </View>
-      {notes.map((note) => (
-        <Notice key={note} message={note} />
-      ))}
+      {notes.length > 0 && <Notice message={notes.join('\n')} />}
     </Card>
   );
 }

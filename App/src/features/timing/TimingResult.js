@@ -11,7 +11,7 @@ import {
 import {
   calculateDaySchedule,
   calculateTiming,
-  getNextNajiaInstant,
+  getNextOpenings,
   METHOD_IDS,
 } from '../../domain/timing';
 import { createStyles } from '../../theme';
@@ -37,10 +37,14 @@ export function TimingResult({ form, layout, onSelectPoint }) {
       .join(' – '),
   }));
 
-  const nextOpening = toClockTime(getNextNajiaInstant(timing));
-  const nextOpeningTime = nextOpening.startsWith(form.dateTimeFields.date)
-    ? formatTime(nextOpening)
-    : formatDateTime(nextOpening, i18n.language, 'monthDay');
+  const nextOpenings = getNextOpenings(timing);
+
+  function formatClockTime(instant) {
+    const clockTime = toClockTime(instant);
+    return clockTime.startsWith(form.dateTimeFields.date)
+      ? formatTime(clockTime)
+      : formatDateTime(clockTime, i18n.language, 'monthDay');
+  }
 
   /** Moves the clock to the middle of the hour, or to an end if the middle is out of range. */
   function selectHour({ startInstant, endInstant }) {
@@ -61,7 +65,8 @@ export function TimingResult({ form, layout, onSelectPoint }) {
             key={methodId}
             methodId={methodId}
             method={timing.methods[methodId]}
-            nextOpeningTime={nextOpeningTime}
+            nextOpening={nextOpenings[methodId]}
+            formatClockTime={formatClockTime}
             onSelectPoint={onSelectPoint}
             style={{ flexGrow: 1, flexBasis: CARD_BASIS_BY_COLUMN_COUNT[layout.cardColumnCount] }}
           />
@@ -70,7 +75,7 @@ export function TimingResult({ form, layout, onSelectPoint }) {
       <DayTable
         hours={hours}
         selectedHourIndex={timing.hourIndex}
-        isCompact={layout.isTableCompact}
+        layout={layout}
         onSelectHour={selectHour}
         onSelectPoint={onSelectPoint}
       />

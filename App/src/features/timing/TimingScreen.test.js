@@ -40,14 +40,14 @@ describe('result', () => {
   test('shows the derivation of Linggui', () => {
     renderScreen();
 
-    expect(getCard('linggui').getByText(/34 in all.*÷ 9 leaves 7/)).toBeOnTheScreen();
+    expect(getCard('linggui').getByText(/= 34.*÷ 9 leaves 7/)).toBeOnTheScreen();
   });
 
   test('a closed Najia hour says so and names the next opening', () => {
     renderScreen();
 
     expect(getCard('najia').getByText(/closed in Xu’s verse/)).toBeOnTheScreen();
-    expect(getCard('najia').getByLabelText(/PC8, Next at 13:12/)).toBeOnTheScreen();
+    expect(getCard('najia').getByLabelText(/PC8, Next to open, at 13:12/)).toBeOnTheScreen();
   });
 
   test('notes that 23:00 moves the day', () => {

@@ -4,7 +4,8 @@ import { MAX_FONT_SCALE } from '../../theme';
 const TWO_CARD_MIN_WIDTH = 620;
 const FOUR_CARD_MIN_WIDTH = 1160;
 const INLINE_INPUTS_MIN_WIDTH = 720;
-const FULL_TABLE_MIN_WIDTH = 800;
+const FULL_TABLE_MIN_WIDTH = 760;
+const INLINE_HOUR_MIN_WIDTH = 1100;
 
 function getCardColumnCount(width) {
   if (width >= FOUR_CARD_MIN_WIDTH) return 4;
@@ -18,6 +19,7 @@ export function useTimingLayout(coveredWidth) {
   return {
     cardColumnCount: getCardColumnCount(width),
     areInputsStacked: width < INLINE_INPUTS_MIN_WIDTH,
-    isTableCompact: width < FULL_TABLE_MIN_WIDTH,
+    hasSingleMethodTable: width < FULL_TABLE_MIN_WIDTH,
+    isHourStacked: width < INLINE_HOUR_MIN_WIDTH,
   };
 }
