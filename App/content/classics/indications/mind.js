@@ -97,11 +97,10 @@ export const MIND_INDICATIONS = [
     synonyms: ['dementia'],
   },
   {
-    id: 'absentMindedness',
-    nameEn: 'Absent-mindedness',
+    id: 'mentalConfusion',
+    nameEn: 'Mental confusion',
     nameZh: '恍惚',
     spellings: ['恍惚', '失[志智]'],
-    synonyms: ['confusion'],
   },
   {
     id: 'insomnia',

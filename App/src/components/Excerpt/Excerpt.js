@@ -96,7 +96,6 @@ const useStyles = createStyles(({ colors, spacing, radii, typography }) => ({
   },
   token: {
     lineHeight: typography.classical.lineHeight,
-    paddingVertical: spacing.xxs,
     borderRadius: radii.sm,
     backgroundColor: colors.accentContainer,
   },
