@@ -51,8 +51,8 @@ test('acceptance check 10: a date near the year boundary shows two year cards', 
   await page.getByRole('textbox').fill('2025-01-10');
 
   await expect(cards).toHaveText([
-    /甲辰.*20 Jan 2024 – 20 Jan 2025/,
-    /乙巳.*20 Jan 2025 – 20 Jan 2026/,
+    /甲辰.*20 Jan 2024 –\s20 Jan 2025/,
+    /乙巳.*20 Jan 2025 –\s20 Jan 2026/,
   ]);
   await expect(cards.first()).toContainText('In effect');
 

@@ -1,18 +1,29 @@
 import { View } from 'react-native';
 import { Card, Text } from '../../../components';
-import { createStyles, ICON_SIZES, useIsWideLayout, useTheme } from '../../../theme';
+import { createStyles, ICON_SIZES, useTheme } from '../../../theme';
 import { TermList } from '../glossary/Term';
+import { useScaledWindowWidth } from '../useScaledWindowWidth';
 import { useYunqiText } from '../useYunqiText';
 import { createDerivationSteps } from './derivationSteps';
 
-/** The columns of a row on a narrow window, by its cell count. */
-const NARROW_COLUMN_COUNTS = { 4: 2, 5: 3, 6: 3, 10: 5, 12: 6 };
+const THREE_COLUMN_MIN_WIDTH = 320;
+const ONE_ROW_MIN_WIDTH = 680;
+const SIDE_BY_SIDE_MIN_WIDTH = 1180;
+
+/** The columns of a row that is too long for a phone, by its cell count. */
+const PHONE_COLUMN_COUNTS = { 4: 2, 5: 3, 6: 3, 10: 5, 12: 6 };
+
+function getColumnCount(cellCount, windowWidth) {
+  if (windowWidth >= ONE_ROW_MIN_WIDTH) return cellCount;
+  const columnCount = PHONE_COLUMN_COUNTS[cellCount];
+  return windowWidth >= THREE_COLUMN_MIN_WIDTH ? columnCount : Math.ceil((columnCount * 2) / 3);
+}
 
 function CellRow({ cells }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { isChinese } = useYunqiText();
-  const columnCount = useIsWideLayout() ? cells.length : NARROW_COLUMN_COUNTS[cells.length];
+  const columnCount = getColumnCount(cells.length, useScaledWindowWidth());
   return (
     <View style={styles.cellRow}>
       {cells.map(({ heading, label, detail, element = 'surfaceSunken', isActive }) => (
@@ -46,11 +57,11 @@ function CellRow({ cells }) {
 function DerivationStep({ step, number }) {
   const styles = useStyles();
   const { t } = useYunqiText();
-  const isWide = useIsWideLayout();
+  const isSideBySide = useScaledWindowWidth() >= SIDE_BY_SIDE_MIN_WIDTH;
   const termList = <TermList termIds={step.termIds} />;
   return (
-    <Card style={[styles.card, isWide && styles.wideCard]}>
-      <View style={[styles.stack, isWide && styles.textColumn]}>
+    <Card style={[styles.card, isSideBySide && styles.sideBySideCard]}>
+      <View style={[styles.stack, isSideBySide && styles.textColumn]}>
         <View style={styles.header}>
           <View style={styles.number}>
             <Text variant="labelStrong" color="accent">
@@ -62,16 +73,16 @@ function DerivationStep({ step, number }) {
           </Text>
         </View>
         <Text>{step.text}</Text>
-        {isWide && termList}
+        {isSideBySide && termList}
       </View>
       {step.rows.length > 0 && (
-        <View style={[styles.stack, isWide && styles.cellColumn]}>
+        <View style={[styles.stack, isSideBySide && styles.cellColumn]}>
           {step.rows.map((cells) => (
             <CellRow key={cells.length} cells={cells} />
           ))}
         </View>
       )}
-      {!isWide && termList}
+      {!isSideBySide && termList}
     </Card>
   );
 }
@@ -93,7 +104,7 @@ export function DerivationView({ result, options }) {
 
 const useStyles = createStyles(({ colors, spacing, radii }) => ({
   card: { gap: spacing.sm, paddingBottom: spacing.xs },
-  wideCard: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxl },
+  sideBySideCard: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxl },
   stack: { gap: spacing.sm },
   textColumn: { flex: 2 },
   cellColumn: { flex: 3, paddingBottom: spacing.md },

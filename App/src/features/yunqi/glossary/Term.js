@@ -7,17 +7,17 @@ import { useOpenGlossary } from './GlossaryProvider';
 /** A technical term that opens its definition. `label` replaces the term's own name. */
 export function Term({ termId, label, style, children }) {
   const styles = useStyles();
-  const { t, getPaired } = useYunqiText();
+  const { t } = useYunqiText();
   const openGlossary = useOpenGlossary();
-  const nameKey = getTermKey(termId);
+  const name = t(getTermKey(termId));
   return (
     <Touchable
-      aria-label={t('glossary.define', { term: t(nameKey) })}
+      aria-label={t('glossary.define', { term: name })}
       onPress={() => openGlossary(termId)}
       style={[styles.target, style]}
     >
       <Text variant="label" color="textSecondary" style={styles.label}>
-        {label ?? getPaired(nameKey)}
+        {label ?? name}
       </Text>
       {children}
     </Touchable>

@@ -1,23 +1,30 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Button, Card, IconButton, Notice, Text } from '../../../components';
 import { MAX_YEAR, MIN_YEAR } from '../../../domain/calendar';
 import { getCyclePatterns, matchesFilters } from '../../../domain/yunqi';
 import { createStyles } from '../../../theme';
+import { useScaledWindowWidth } from '../useScaledWindowWidth';
 import { useYunqiText } from '../useYunqiText';
 import { CycleFilters } from './CycleFilters';
 import { YearCell } from './YearCell';
 
-// Window widths in dp at a font scale of 1. With 5 or 10 columns, each column is one element.
+const FIVE_COLUMN_MIN_WIDTH = 320;
 const TEN_COLUMN_MIN_WIDTH = 700;
 const ROOMY_CELL_MIN_WIDTH = 1180;
+
+/** With 5 or 10 columns, the years of a column share their annual movement's element. */
+function getColumnCount(windowWidth) {
+  if (windowWidth >= TEN_COLUMN_MIN_WIDTH) return 10;
+  return windowWidth >= FIVE_COLUMN_MIN_WIDTH ? 5 : 3;
+}
 
 export function SixtyYearsView({ openYear, onOpenYear }) {
   const styles = useStyles();
   const { t } = useYunqiText();
-  const { width, fontScale } = useWindowDimensions();
+  const windowWidth = useScaledWindowWidth();
   const [cycleYear, setCycleYear] = useState(openYear);
   const [filters, setFilters] = useState({});
 
@@ -26,7 +33,7 @@ export function SixtyYearsView({ openYear, onOpenYear }) {
   const lastYear = patterns.at(-1).year;
   const matchCount = patterns.filter((pattern) => matchesFilters(pattern, filters)).length;
   const isFiltered = Object.values(filters).some(Boolean);
-  const columnCount = width / fontScale >= TEN_COLUMN_MIN_WIDTH ? 10 : 5;
+  const columnCount = getColumnCount(windowWidth);
 
   return (
     <>
@@ -78,7 +85,7 @@ export function SixtyYearsView({ openYear, onOpenYear }) {
               pattern={pattern}
               isMatching={matchesFilters(pattern, filters)}
               isOpen={pattern.year === openYear}
-              isRoomy={width / fontScale >= ROOMY_CELL_MIN_WIDTH}
+              isRoomy={windowWidth >= ROOMY_CELL_MIN_WIDTH}
               onPress={() => onOpenYear(pattern.year)}
             />
           </View>

@@ -16,6 +16,7 @@ export function YearCell({ pattern, isMatching, isOpen, isRoomy, onPress }) {
   const { year, yearPillar, annualMovement, sitian, labels } = pattern;
   const textProps = { color: isMatching ? 'textPrimary' : 'textSecondary', style: styles.text };
   const getFill = (element) => isMatching && { backgroundColor: colors[element] };
+  const starColor = isMatching ? colors.accent : colors.outline;
   const pinyin = getPillarPinyin(yearPillar);
   const accessibleName = [
     `${year} ${isChinese ? yearPillar : pinyin}`,
@@ -37,7 +38,7 @@ export function YearCell({ pattern, isMatching, isOpen, isRoomy, onPress }) {
           {yearPillar}
         </Text>
         <Text variant="caption" {...textProps}>
-          {isRoomy && !isChinese ? `${year} ${pinyin}` : year}
+          {isChinese ? year : [year, pinyin].join(isRoomy ? ' ' : '\n')}
         </Text>
       </View>
       <View style={[styles.band, getFill(annualMovement.element)]}>
@@ -52,7 +53,7 @@ export function YearCell({ pattern, isMatching, isOpen, isRoomy, onPress }) {
       </View>
       {labels.length > 0 && (
         <View style={styles.star}>
-          <Star size={STAR_SIZE} color={colors.accent} fill={colors.accent} />
+          <Star size={STAR_SIZE} color={starColor} fill={starColor} />
         </View>
       )}
     </Touchable>

@@ -10,7 +10,7 @@ import { useYunqiText } from '../useYunqiText';
 import { WheelLegend } from './WheelLegend';
 import { YearWheel } from './YearWheel';
 
-const MAX_WHEEL_SIZE = 600;
+const MAX_WHEEL_SIZE = 572;
 const ONE_ROW_LEGEND_MIN_WIDTH = 560;
 
 export function WheelCard({ result, options, query, stepIndices, onSelectStep, onChangeDate }) {
@@ -78,7 +78,7 @@ export function WheelCard({ result, options, query, stepIndices, onSelectStep, o
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  card: { gap: spacing.sm },
+  card: { flexGrow: 1, gap: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center' },
   titles: { flex: 1 },
   wheelRow: {

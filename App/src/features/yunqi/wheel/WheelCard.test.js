@@ -54,7 +54,10 @@ function dragMarker(translation, finalState = State.END) {
 test('selects the segment that is tapped', () => {
   const { onSelectStep } = renderCard();
 
-  fireGestureHandler(getByGestureTestId('wheel-tap'), [{ x: SIZE / 2, y: SIZE / 2 + 90 }]);
+  fireGestureHandler(getByGestureTestId('wheel-tap'), [
+    { state: State.BEGAN },
+    { state: State.ACTIVE, x: SIZE / 2, y: SIZE / 2 + 90 },
+  ]);
 
   expect(onSelectStep).toHaveBeenCalledWith('movement', 4);
 });

@@ -1,28 +1,26 @@
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Circle } from 'react-native-svg';
 import { Text } from '../../../components';
 import { createStyles, ICON_SIZES, useTheme } from '../../../theme';
 import { Term } from '../glossary/Term';
-import { getTermKey, useYunqiText } from '../useYunqiText';
+import { useYunqiText } from '../useYunqiText';
 import { RINGS } from './wheelGeometry';
 import { getSegmentContent } from './wheelLabels';
 
-/** Quarter circles in a 24-unit box, from the outside in. */
-const RING_ICON_PATHS = [22, 17, 12, 7].map(
-  (radius) => `M${24 - radius} 24A${radius} ${radius} 0 0 1 24 ${24 - radius}`,
-);
+/** In a 24-unit box, from the outside in. */
+const RING_ICON_RADII = [10.8, 8, 5.2, 2.4];
 
 function RingIcon({ ringIndex }) {
   const { colors } = useTheme();
   return (
-    <Svg width={ICON_SIZES.md} height={ICON_SIZES.md} viewBox="0 0 24 24">
-      {RING_ICON_PATHS.map((path, index) => (
-        <Path
-          key={path}
-          d={path}
+    <Svg width={ICON_SIZES.lg} height={ICON_SIZES.lg} viewBox="-12 -12 24 24">
+      {RING_ICON_RADII.map((radius, index) => (
+        <Circle
+          key={radius}
+          r={radius}
           fill="none"
           stroke={index === ringIndex ? colors.textPrimary : colors.border}
-          strokeWidth={3.4}
+          strokeWidth={2}
         />
       ))}
     </Svg>
@@ -38,7 +36,7 @@ export function WheelLegend({ result, stepIndices, columnCount }) {
       {RINGS.map(({ id, stepType }, ringIndex) => (
         <View key={id} style={[styles.item, { width: `${100 / columnCount}%` }]}>
           <RingIcon ringIndex={ringIndex} />
-          <Term termId={id} label={t(getTermKey(id))} style={styles.term}>
+          <Term termId={id} style={styles.term}>
             <Text variant="labelStrong">
               {t(getSegmentContent(result, id, stepIndices[stepType]).nameKey)}
             </Text>
@@ -50,7 +48,7 @@ export function WheelLegend({ result, stepIndices, columnCount }) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  legend: { flexDirection: 'row', flexWrap: 'wrap' },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
   item: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   term: { flex: 1 },
 }));

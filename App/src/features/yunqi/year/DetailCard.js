@@ -21,7 +21,7 @@ export function DetailCard({ title, period, style, children }) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  card: { gap: spacing.sm },
+  card: { flexGrow: 1, gap: spacing.sm },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -40,12 +40,10 @@ export function QiStepDetail({ result, readings, stepIndex }) {
         })}
       </Text>
       <Reading reading={readings.steps[stepIndex]} />
-      <View>
-        <View style={styles.links}>
-          {[...new Set([step.qi, step.hostQi])].map((qi) => (
-            <MeridianLink key={qi} qi={qi} />
-          ))}
-        </View>
+      <View style={styles.links}>
+        {[...new Set([step.qi, step.hostQi])].map((qi) => (
+          <MeridianLink key={qi} qi={qi} />
+        ))}
         <TermList termIds={termIds} />
       </View>
     </DetailCard>
@@ -93,5 +91,10 @@ export function OverviewDetail({ result, readings }) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xxl },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xxl,
+    marginBottom: -spacing.sm,
+  },
 }));

@@ -1,14 +1,17 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text, Touchable } from '../../../components';
 import { createStyles, TOUCH_TARGET_SIZE } from '../../../theme';
 import { MovementChip, QiChip } from '../ElementChip';
 import { formatMovementStart } from '../formatMovementStart';
 import { Term } from '../glossary/Term';
 import { useMeasuredWidth } from '../useMeasuredWidth';
+import { useScaledWindowWidth } from '../useScaledWindowWidth';
 import { getMovementKey, getQiKey, useYunqiText } from '../useYunqiText';
 
-/** Below this width the note of a row moves under its chips. */
+/** Below this table width, at a font scale of 1, the note of a row moves under its chips. */
 const NOTE_COLUMN_MIN_WIDTH = 480;
+/** Below this, the name of a step moves above its chips. */
+const STEP_COLUMN_MIN_WINDOW_WIDTH = 320;
 const CURRENT_DOT_SIZE = 6;
 
 const COLUMNS = {
@@ -43,9 +46,10 @@ function createMovementRows({ movementPeriods, hostSteps, guestSteps }, t, movem
   }));
 }
 
-function StepRow({ row, stepType, stepIndex, hasNoteColumn, isCurrent, isSelected, onPress }) {
+function StepRow({ row, stepType, stepIndex, layout, isCurrent, isSelected, onPress }) {
   const styles = useStyles();
   const { t, isChinese, formatDay } = useYunqiText();
+  const { hasStepColumn, hasNoteColumn } = layout;
   const date = formatDay(row.start, 'monthDay');
   const label = t('table.rowLabel', {
     step: t(`stepName.${stepType}.${stepIndex}`),
@@ -61,9 +65,14 @@ function StepRow({ row, stepType, stepIndex, hasNoteColumn, isCurrent, isSelecte
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.row, styles.bodyRow, isSelected && styles.selectedRow]}
+      style={[
+        styles.row,
+        styles.bodyRow,
+        !hasStepColumn && styles.wrappedRow,
+        isSelected && styles.selectedRow,
+      ]}
     >
-      <View style={styles.stepColumn}>
+      <View style={hasStepColumn ? styles.stepColumn : styles.stepLine}>
         <View style={styles.stepName}>
           <Text variant={isChinese ? 'serifSmall' : 'labelStrong'}>
             {t(`ordinal.${stepType}.${stepIndex}`)}
@@ -107,7 +116,9 @@ export function StepTable({ result, options, stepType, currentIndex, selectedInd
   const styles = useStyles();
   const { t } = useYunqiText();
   const [width, handleLayout] = useMeasuredWidth();
-  const hasNoteColumn = width >= NOTE_COLUMN_MIN_WIDTH;
+  const { fontScale } = useWindowDimensions();
+  const hasNoteColumn = width >= NOTE_COLUMN_MIN_WIDTH * fontScale;
+  const hasStepColumn = useScaledWindowWidth() >= STEP_COLUMN_MIN_WINDOW_WIDTH;
   const columns = COLUMNS[stepType];
   const rows =
     stepType === 'qi'
@@ -117,9 +128,11 @@ export function StepTable({ result, options, stepType, currentIndex, selectedInd
   return (
     <View style={styles.table} onLayout={handleLayout}>
       <View style={styles.row}>
-        <Text variant="label" color="textSecondary" style={styles.stepColumn}>
-          {t('table.step')}
-        </Text>
+        {hasStepColumn && (
+          <Text variant="label" color="textSecondary" style={styles.stepColumn}>
+            {t('table.step')}
+          </Text>
+        )}
         <View style={styles.chipColumns}>
           <View style={styles.chips}>
             <Term termId={columns.host} label={t(`table.host.${stepType}`)} style={styles.column} />
@@ -134,14 +147,14 @@ export function StepTable({ result, options, stepType, currentIndex, selectedInd
           <Term termId={columns.note} label={t(columns.noteLabelKey)} style={styles.noteColumn} />
         )}
       </View>
-      <View role="radiogroup" aria-label={t(`tab.${stepType}`)}>
+      <View role="radiogroup" aria-label={t(`tab.${stepType}`)} style={styles.body}>
         {rows.map((row, index) => (
           <StepRow
             key={row.start}
             row={row}
             stepType={stepType}
             stepIndex={index}
-            hasNoteColumn={hasNoteColumn}
+            layout={{ hasStepColumn, hasNoteColumn }}
             isCurrent={index === currentIndex}
             isSelected={index === selectedIndex}
             onPress={() => onSelect(index)}
@@ -153,7 +166,8 @@ export function StepTable({ result, options, stepType, currentIndex, selectedInd
 }
 
 const useStyles = createStyles(({ colors, spacing, radii }) => ({
-  table: { marginHorizontal: -spacing.sm, marginBottom: -spacing.sm },
+  body: { flexGrow: 1 },
+  table: { flexGrow: 1, marginHorizontal: -spacing.sm, marginBottom: -spacing.sm },
   row: {
     minHeight: TOUCH_TARGET_SIZE,
     flexDirection: 'row',
@@ -162,12 +176,15 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     paddingHorizontal: spacing.sm,
   },
   bodyRow: {
+    flexGrow: 1,
     paddingVertical: spacing.xs,
     borderRadius: radii.md,
     borderWidth: 1,
     borderColor: colors.transparent,
   },
   selectedRow: { borderColor: colors.accent, backgroundColor: colors.surfaceSunken },
+  wrappedRow: { flexWrap: 'wrap', rowGap: spacing.xxs },
+  stepLine: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   stepColumn: { flex: 1 },
   stepName: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
   currentDot: {

@@ -1,12 +1,15 @@
 import { View } from 'react-native';
 import { Badge, Text, Touchable } from '../../../components';
 import { getDaysBetween } from '../../../domain/calendar';
-import { isInPeriod } from '../../../domain/yunqi';
-import { createStyles, useIsWideLayout } from '../../../theme';
+import { isInPeriod, QI_ELEMENTS } from '../../../domain/yunqi';
+import { createStyles, useIsWideLayout, useTheme } from '../../../theme';
 import { MovementChip, QiChip } from '../ElementChip';
+import { useScaledWindowWidth } from '../useScaledWindowWidth';
 import { getMovementKey, getQiKey, getTermKey, useYunqiText } from '../useYunqiText';
 
-const FACT_MIN_WIDTH = 88;
+// The window width for each card, from which its three facts fit in full rows and in columns.
+const FACT_ROWS_MIN_WIDTH = 360;
+const FACT_COLUMNS_MIN_WIDTH = 520;
 
 function StatusBadge({ result, query }) {
   const { t } = useYunqiText();
@@ -17,22 +20,22 @@ function StatusBadge({ result, query }) {
   return <Badge label={t(`card.${key}`, { dayCount })} />;
 }
 
-function YearFacts({ result, isStacked }) {
+function YearFacts({ result, hasColumns }) {
   const styles = useStyles();
-  const { t, getPaired } = useYunqiText();
+  const { t } = useYunqiText();
   const chipsByTermId = {
     annualMovement: (
-      <MovementChip movement={result.annualMovement} form="movement" isStacked={isStacked} />
+      <MovementChip movement={result.annualMovement} form="movement" isStacked={hasColumns} />
     ),
-    sitian: <QiChip qi={result.sitian} isStacked={isStacked} />,
-    zaiquan: <QiChip qi={result.zaiquan} isStacked={isStacked} />,
+    sitian: <QiChip qi={result.sitian} isStacked={hasColumns} />,
+    zaiquan: <QiChip qi={result.zaiquan} isStacked={hasColumns} />,
   };
   return (
-    <View style={styles.facts}>
+    <View style={hasColumns ? styles.factColumns : styles.factRows}>
       {Object.entries(chipsByTermId).map(([termId, chip]) => (
-        <View key={termId} style={styles.fact}>
+        <View key={termId} style={hasColumns ? styles.factColumn : styles.factRow}>
           <Text variant="footnote" color="textSecondary">
-            {isStacked ? t(getTermKey(termId)) : getPaired(getTermKey(termId))}
+            {t(getTermKey(termId))}
           </Text>
           {chip}
         </View>
@@ -41,23 +44,34 @@ function YearFacts({ result, isStacked }) {
   );
 }
 
-function CompactYearFacts({ result }) {
+function CompactYearFacts({ result: { annualMovement, sitian, zaiquan } }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const { t } = useYunqiText();
+  const facts = [
+    { element: annualMovement.element, text: t(getMovementKey('movement', annualMovement)) },
+    { element: QI_ELEMENTS[sitian], text: t('card.governedBy', { qi: t(getQiKey(sitian)) }) },
+    { element: QI_ELEMENTS[zaiquan], text: t('card.terminal', { qi: t(getQiKey(zaiquan)) }) },
+  ];
   return (
-    <View>
-      <Text variant="label">{t(getMovementKey('movement', result.annualMovement))}</Text>
-      <Text variant="footnote">{t('card.governedBy', { qi: t(getQiKey(result.sitian)) })}</Text>
+    <View style={styles.bands}>
+      {facts.map(({ element, text }) => (
+        <View key={text} style={[styles.band, { backgroundColor: colors[element] }]}>
+          <Text variant="caption">{text}</Text>
+        </View>
+      ))}
     </View>
   );
 }
 
 function YearCard({ result, query, isPaired, isOpen, onOpen }) {
   const styles = useStyles();
-  const { isChinese, getPillarPinyin, formatSpan } = useYunqiText();
-  const isWide = useIsWideLayout();
-  const isCompact = isPaired && !isWide;
+  const { t, isChinese, getPillarPinyin, formatDay, formatSpan } = useYunqiText();
+  const availableWidth = useScaledWindowWidth() / (isPaired ? 2 : 1);
+  const isCompact = isPaired && availableWidth < FACT_ROWS_MIN_WIDTH;
   const Container = isPaired ? Touchable : View;
   const pressProps = isPaired && { role: 'tab', 'aria-selected': isOpen, onPress: onOpen };
+  const badge = <StatusBadge result={result} query={query} />;
   const pinyin = isChinese ? '' : ` · ${getPillarPinyin(result.yearPillar)}`;
 
   return (
@@ -70,24 +84,30 @@ function YearCard({ result, query, isPaired, isOpen, onOpen }) {
         <Text variant={isCompact ? 'serifHeading' : 'title'}>{result.yearPillar}</Text>
         {!isCompact && (
           <View style={styles.titles}>
-            <Text variant="bodyStrong">{result.year + pinyin}</Text>
+            <View style={styles.header}>
+              <Text variant="bodyStrong">{result.year + pinyin}</Text>
+              {badge}
+            </View>
             <Text variant="footnote" color="textSecondary">
               {formatSpan(result)}
             </Text>
           </View>
         )}
-        <StatusBadge result={result} query={query} />
+        {isCompact && badge}
       </View>
       {isCompact ? (
         <>
           <Text variant="labelStrong">{result.year + pinyin}</Text>
-          <CompactYearFacts result={result} />
           <Text variant="caption" color="textSecondary">
-            {formatSpan(result)}
+            {t('card.spanLines', {
+              start: formatDay(result.spanStart),
+              end: formatDay(result.spanEnd),
+            })}
           </Text>
+          <CompactYearFacts result={result} />
         </>
       ) : (
-        <YearFacts result={result} isStacked={!isWide || isPaired} />
+        <YearFacts result={result} hasColumns={availableWidth >= FACT_COLUMNS_MIN_WIDTH} />
       )}
     </Container>
   );
@@ -97,12 +117,13 @@ function YearCard({ result, query, isPaired, isOpen, onOpen }) {
 export function YearCards({ results, query, openYear, onOpenYear }) {
   const styles = useStyles();
   const { t } = useYunqiText();
+  const isWide = useIsWideLayout();
   const isPaired = results.length > 1;
   return (
     <View
       role={isPaired ? 'tablist' : 'group'}
       aria-label={t('card.groupLabel')}
-      style={styles.row}
+      style={[styles.row, isWide && styles.wideRow]}
     >
       {results.map((result) => (
         <YearCard
@@ -119,7 +140,8 @@ export function YearCards({ results, query, openYear, onOpenYear }) {
 }
 
 const useStyles = createStyles(({ colors, spacing, radii }) => ({
-  row: { flexDirection: 'row', gap: spacing.lg },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  wideRow: { gap: spacing.lg },
   card: {
     flex: 1,
     gap: spacing.sm,
@@ -144,6 +166,22 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     columnGap: spacing.sm,
   },
   titles: { flex: 1 },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  fact: { flex: 1, minWidth: FACT_MIN_WIDTH, gap: spacing.xs },
+  bands: {
+    gap: spacing.xxs,
+    marginTop: spacing.xxs,
+    marginHorizontal: -spacing.xs,
+    marginBottom: -spacing.xs,
+    overflow: 'hidden',
+    borderRadius: radii.sm,
+  },
+  band: { paddingHorizontal: spacing.xs, paddingVertical: spacing.xxs },
+  factColumns: { flexDirection: 'row', gap: spacing.sm },
+  factColumn: { flex: 1, gap: spacing.xs },
+  factRows: { gap: spacing.xs },
+  factRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 }));

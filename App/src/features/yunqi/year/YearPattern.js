@@ -3,7 +3,10 @@ import { View } from 'react-native';
 import { Divider, Text } from '../../../components';
 import { createStyles } from '../../../theme';
 import { Term } from '../glossary/Term';
+import { useScaledWindowWidth } from '../useScaledWindowWidth';
 import { getMovementKey, getTermKey, useYunqiText } from '../useYunqiText';
+
+const COLUMNS_MIN_WIDTH = 340;
 
 /** Returns `[{ termId, values: [{ name, explanation }] }]`, one row for each result of the year. */
 function createPatternRows(result, { t, getPaired, getLowerCase }) {
@@ -25,7 +28,8 @@ function createPatternRows(result, { t, getPaired, getLowerCase }) {
       explanation: t('pattern.equivalentExplanation', { tone }),
     };
   };
-  const { annualMovement, labels, equivalentElement, balanceConditions } = result;
+  const { annualMovement, labels, movementQiRelation, equivalentElement, balanceConditions } =
+    result;
   const yearName = {
     name: getPaired(getMovementKey('yearName', annualMovement)),
     explanation: t('pattern.yearNameExplanation', {
@@ -39,7 +43,11 @@ function createPatternRows(result, { t, getPaired, getLowerCase }) {
       termId: 'labels',
       values: labels.length > 0 ? labels.map(describeTerm) : describeAbsence('pattern.noLabel'),
     },
-    { termId: 'movementQiRelation', values: [describeTerm(result.movementQiRelation)] },
+    {
+      termId: 'movementQiRelation',
+      // 天符 is both a label and a relation.
+      values: labels.includes(movementQiRelation) ? [] : [describeTerm(movementQiRelation)],
+    },
     { termId: 'transformation', values: [describeTerm(result.sitianTransformation)] },
     {
       termId: 'equivalent',
@@ -59,14 +67,15 @@ export function YearPattern({ result }) {
   const styles = useStyles();
   const yunqiText = useYunqiText();
   const { t } = yunqiText;
+  const hasColumns = useScaledWindowWidth() >= COLUMNS_MIN_WIDTH;
   return (
     <View style={styles.list}>
       {createPatternRows(result, yunqiText).map(({ termId, values }, index) => (
         <Fragment key={termId}>
           {index > 0 && <Divider />}
-          <View style={styles.row}>
-            <Term termId={termId} label={t(getTermKey(termId))} style={styles.term} />
-            <View style={styles.values}>
+          <View style={hasColumns && styles.row}>
+            <Term termId={termId} style={hasColumns && styles.termColumn} />
+            <View style={[styles.values, hasColumns && styles.valueColumn]}>
               {values.map(({ name, explanation }) => (
                 <View key={name}>
                   <Text variant="bodyStrong">{name}</Text>
@@ -91,6 +100,7 @@ export function YearPattern({ result }) {
 const useStyles = createStyles(({ spacing }) => ({
   list: { paddingTop: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  term: { flex: 1 },
-  values: { flex: 2.8, gap: spacing.sm, paddingVertical: spacing.md },
+  termColumn: { flex: 1 },
+  values: { gap: spacing.sm, paddingBottom: spacing.md },
+  valueColumn: { flex: 2.8, paddingTop: spacing.md },
 }));

@@ -3,12 +3,24 @@ import { Text } from '../../../components';
 import { HALF_YEAR_ROLES } from '../../../domain/yunqi';
 import { createStyles, useIsWideLayout } from '../../../theme';
 import { MovementChip, QiChip } from '../ElementChip';
+import { Term } from '../glossary/Term';
 import { getTermKey, useYunqiText } from '../useYunqiText';
 import { DetailCard } from './DetailCard';
 import { MeridianLink } from './MeridianLink';
 import { Reading } from './Reading';
 
 const CARD_MIN_WIDTH = 280;
+
+function SubjectRow({ termId, children }) {
+  const styles = useStyles();
+  const { t } = useYunqiText();
+  return (
+    <View style={styles.subjectRow}>
+      <View style={styles.subject}>{children}</View>
+      <Term termId={termId} label={t('glossary.question')} />
+    </View>
+  );
+}
 
 /** The readings of the annual movement, the 司天 and the 在泉. */
 export function YearReadings({ result, readings }) {
@@ -28,7 +40,9 @@ export function YearReadings({ result, readings }) {
           period={t('reading.wholeYear')}
           style={cardStyle}
         >
-          <MovementChip movement={result.annualMovement} form="movement" />
+          <SubjectRow termId="annualMovement">
+            <MovementChip movement={result.annualMovement} form="movement" />
+          </SubjectRow>
           <Reading reading={readings.movement} />
           {readings.sitianClause && (
             <Reading reading={readings.sitianClause} title={t('reading.sitianClause')} />
@@ -41,7 +55,9 @@ export function YearReadings({ result, readings }) {
             period={formatSpan(result[`${role}Period`], 'monthDay')}
             style={cardStyle}
           >
-            <QiChip qi={result[role]} />
+            <SubjectRow termId={role}>
+              <QiChip qi={result[role]} />
+            </SubjectRow>
             <Reading reading={readings[role]} />
             <MeridianLink qi={result[role]} />
           </DetailCard>
@@ -56,6 +72,13 @@ export function YearReadings({ result, readings }) {
 
 const useStyles = createStyles(({ spacing }) => ({
   title: { marginTop: spacing.sm },
+  subjectRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginVertical: -spacing.xs,
+  },
+  subject: { flex: 1 },
   cards: { gap: spacing.lg },
   columns: { flexDirection: 'row', flexWrap: 'wrap' },
   columnCard: { flexGrow: 1, flexBasis: CARD_MIN_WIDTH },

@@ -3,13 +3,17 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Card, Icon, ListRow, SegmentedControl } from '../../../components';
 import { getStepIndices, getYearReadings, isInPeriod } from '../../../domain/yunqi';
-import { createStyles, useIsWideLayout } from '../../../theme';
+import { createStyles, WIDE_LAYOUT_MIN_WIDTH } from '../../../theme';
+import { useScaledWindowWidth } from '../useScaledWindowWidth';
 import { useYunqiText } from '../useYunqiText';
 import { WheelCard } from '../wheel/WheelCard';
 import { MovementStepDetail, OverviewDetail, QiStepDetail } from './SelectionDetail';
 import { StepTable } from './StepTable';
 import { YearPattern } from './YearPattern';
 import { YearReadings } from './YearReadings';
+
+/** From this width the wheel is about as tall as a step table and its detail together. */
+const DETAIL_COLUMN_MIN_WIDTH = 1240;
 
 const DETAILS_BY_TAB = { qi: QiStepDetail, movement: MovementStepDetail, pattern: OverviewDetail };
 
@@ -23,7 +27,9 @@ function getDefaultStepIndices(result, query) {
 export function YearView({ result, options, query, onChangeDate, onShowDerivation }) {
   const styles = useStyles();
   const { t } = useYunqiText();
-  const isWide = useIsWideLayout();
+
+  const windowWidth = useScaledWindowWidth();
+  const hasColumns = windowWidth >= WIDE_LAYOUT_MIN_WIDTH;
   const [tab, setTab] = useState('qi');
 
   // A selection lasts until the date or the open year changes.
@@ -39,11 +45,25 @@ export function YearView({ result, options, query, onChangeDate, onShowDerivatio
 
   const readings = getYearReadings(result);
   const Detail = DETAILS_BY_TAB[tab];
-  const columnStyle = [styles.stack, isWide && styles.column];
+  const detail = (
+    <>
+      <Detail result={result} readings={readings} stepIndex={stepIndices[tab]} />
+      <Card style={styles.linkCard}>
+        <ListRow
+          label={t('derivation.title')}
+          color="accent"
+          trailing={<Icon icon={ChevronRight} color="accent" />}
+          onPress={onShowDerivation}
+        />
+      </Card>
+    </>
+  );
+  const isDetailInColumn = windowWidth >= DETAIL_COLUMN_MIN_WIDTH && tab !== 'pattern';
+  const columnStyle = [styles.stack, hasColumns && styles.column];
 
   return (
     <>
-      <View style={[styles.stack, isWide && styles.columns]}>
+      <View style={[styles.stack, hasColumns && styles.columns]}>
         <View style={columnStyle}>
           <WheelCard
             result={result}
@@ -53,17 +73,9 @@ export function YearView({ result, options, query, onChangeDate, onShowDerivatio
             onSelectStep={selectStep}
             onChangeDate={onChangeDate}
           />
-          <Card style={styles.linkCard}>
-            <ListRow
-              label={t('derivation.title')}
-              color="accent"
-              trailing={<Icon icon={ChevronRight} color="accent" />}
-              onPress={onShowDerivation}
-            />
-          </Card>
         </View>
         <View style={columnStyle}>
-          <Card>
+          <Card style={!isDetailInColumn && styles.fill}>
             <SegmentedControl
               label={t('tab.label')}
               options={Object.keys(DETAILS_BY_TAB).map((value) => ({
@@ -86,9 +98,10 @@ export function YearView({ result, options, query, onChangeDate, onShowDerivatio
               />
             )}
           </Card>
-          <Detail result={result} readings={readings} stepIndex={stepIndices[tab]} />
+          {isDetailInColumn && detail}
         </View>
       </View>
+      {!isDetailInColumn && detail}
       <YearReadings result={result} readings={readings} />
     </>
   );
@@ -96,7 +109,8 @@ export function YearView({ result, options, query, onChangeDate, onShowDerivatio
 
 const useStyles = createStyles(({ spacing }) => ({
   stack: { gap: spacing.lg },
-  columns: { flexDirection: 'row', alignItems: 'flex-start' },
+  columns: { flexDirection: 'row' },
   column: { flex: 1 },
-  linkCard: { paddingVertical: spacing.xs },
+  fill: { flexGrow: 1 },
+  linkCard: { paddingVertical: 0 },
 }));
