@@ -63,7 +63,7 @@ test('a point opens in place, and can be shown on the body', async ({ page }) =>
   await expect(page.getByTestId('point-detail')).toContainText('公孙');
   await expect(page).toHaveURL(/timing/);
 
-  await page.getByRole('button', { name: 'Show on the body' }).tap();
+  await page.getByRole('button', { name: 'Show on body' }).tap();
   await expect(page).toHaveURL(/atlas/);
 });
 

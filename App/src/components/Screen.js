@@ -2,7 +2,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles, SPACING, useIsWideLayout } from '../theme';
+import { createStyles, SPACING, TOUCH_TARGET_SIZE, useIsWideLayout } from '../theme';
 import { Badge } from './Badge';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -87,11 +87,17 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     justifyContent: 'space-between',
     gap: spacing.md,
   },
-  titleGroup: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: spacing.sm },
+  titleGroup: {
+    minHeight: TOUCH_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexShrink: 1,
+    gap: spacing.sm,
+  },
   title: { flexShrink: 1 },
   back: { marginLeft: -spacing.md },
 }));

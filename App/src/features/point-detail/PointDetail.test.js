@@ -116,7 +116,7 @@ describe('PointDetail', () => {
     const onShowOnBody = jest.fn();
     renderDetail('PC6', { onShowOnBody });
 
-    pressControl('button', 'Show on the body');
+    pressControl('button', 'Show on body');
 
     expect(onShowOnBody).toHaveBeenCalledWith('PC6');
     expect(screen.queryByText('Show measurement')).toBeNull();

@@ -1,10 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'react-native';
 import { createFakeStorage } from '../../../test/createFakeStorage';
 import { createStroke } from '../../../test/createStroke';
 import { renderWithProviders } from '../../../test/renderWithProviders';
 import { strokesAdded } from '../../store/drawingSlice';
 import { loadSavedViews, saveView } from '../../store/saved-views/savedViewThunks';
 import { SavedViewsScreen } from './SavedViewsScreen';
+
+// The preset's fake of the native image loader predates its promise interface.
+jest.spyOn(Image, 'getSize').mockImplementation((_uri, onSize) => onSize(390, 780));
 
 async function renderScreen(services) {
   const result = renderWithProviders(<SavedViewsScreen />, { services });

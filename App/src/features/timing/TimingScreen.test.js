@@ -76,7 +76,7 @@ describe('result', () => {
     const { navigation } = renderScreen({ window: TABLET_WINDOW });
 
     fireEvent.press(getCard('linggui').getByLabelText(/SI3/));
-    fireEvent.press(screen.getByText('Show on the body'));
+    fireEvent.press(screen.getByText('Show on body'));
 
     expect(navigation.navigate).toHaveBeenCalledWith('Atlas', { pointCode: 'SI3' });
   });
