@@ -5,7 +5,7 @@ const SIMPLIFICATION_TOLERANCE_METRES = 0.00006;
 const MAX_SEGMENT_SAMPLE_COUNT = 8;
 
 /** Vessels with no points of their own share stretches with meridians, and show on either side. */
-const BORROWING_VESSEL_WIDTH_SCALE = 1.5;
+const BORROWING_VESSEL_WIDTH_SCALE = 1.35;
 const MIDLINE_VESSEL_IDS = ['GV', 'CV'];
 
 function mirror([x, y, z]) {

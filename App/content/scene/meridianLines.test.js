@@ -30,7 +30,7 @@ test('a vessel that shares a course is drawn first and wider', () => {
   ];
 
   expect(buildMeridianLines(meridians, { KI: [], CV: [], chong: [] }).metadata.styles).toEqual([
-    { meridianId: 'chong', widthScale: 1.5 },
+    { meridianId: 'chong', widthScale: 1.35 },
     { meridianId: 'KI', widthScale: 1 },
     { meridianId: 'CV', widthScale: 1 },
   ]);

@@ -1,4 +1,4 @@
-import { openViewer } from '../support/viewport.js';
+import { openViewer, waitForScene } from '../support/viewport.js';
 import { test } from './fixtures.js';
 
 for (const pointCode of ['PC6', 'BL23']) {
@@ -6,6 +6,7 @@ for (const pointCode of ['PC6', 'BL23']) {
     await openViewer(page, `?pointCode=${pointCode}`);
     await page.getByRole('switch', { name: t('pointDetail:showMeasurement') }).tap();
     await page.getByTestId('scene-label-measurement').waitFor();
+    await waitForScene(page);
     await capture(`scene-measurement-${pointCode}`);
   });
 }

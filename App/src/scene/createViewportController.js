@@ -9,7 +9,7 @@ import {
   keepMarkerClear,
 } from './camera/framing';
 import { zoomBy } from './camera/manipulation';
-import { deserializeCamera, HOME_POSE, serializeCamera } from './camera/poses';
+import { arePosesEqual, deserializeCamera, HOME_POSE, serializeCamera } from './camera/poses';
 import { getMetresPerDp, projectPosition } from './camera/view';
 import { createSignal } from './createSignal';
 import { raycastScreenPoint } from './picking/visibility';
@@ -78,7 +78,10 @@ export function createViewportController() {
     },
 
     flyToGuide(marker, positions) {
-      flyTo((view) => frameMarkerWith(view, model, marker, positions));
+      const view = rig.getFinalView();
+      const pose = frameMarkerWith(view, model, marker, positions);
+      // A flight hides the labels, even if it goes nowhere.
+      if (!arePosesEqual(pose, view.pose)) rig.flyTo(pose);
     },
 
     setImageCapturer(capturer) {

@@ -8,9 +8,11 @@ import { createView, getFitZoom, isInsideRect, projectPosition } from './view';
 
 const VIEW_AZIMUTHS = { front: 0, back: Math.PI, left: Math.PI / 2, right: -Math.PI / 2 };
 
-/** The camera keeps its direction if the point already faces it at least this much. */
+/** The camera keeps its direction if the point already faces it, from about the right height. */
 const MIN_KEPT_FACING = 0.6;
+const MAX_KEPT_TILT = MathUtils.degToRad(30);
 const MAX_KEPT_ZOOM_RATIO = 2;
+const POINT_FRAME_ASPECT_RATIO = 0.7;
 const METRES_PER_RADIAN = 0.25;
 const SAME_COST_TOLERANCE = 1e-4;
 const REVEAL_MARGIN_DP = 32;
@@ -26,7 +28,8 @@ export function chooseNearerMarker(view, markers) {
 }
 
 export function frameMarker(view, model, marker) {
-  const fitZoom = getFitZoom({ width: marker.extent, height: marker.extent }, view.rect);
+  const frame = { width: marker.extent * POINT_FRAME_ASPECT_RATIO, height: marker.extent };
+  const fitZoom = getFitZoom(frame, view.rect);
   const centeredPose = clampPose({
     ...view.pose,
     target: marker.position,
@@ -35,6 +38,7 @@ export function frameMarker(view, model, marker) {
   });
   const centeredView = createView(centeredPose, view.viewport);
   const canKeepDirection =
+    Math.abs(view.pose.elevation - marker.elevation) <= MAX_KEPT_TILT &&
     getFacing(centeredView, marker) >= MIN_KEPT_FACING &&
     !isOccluded(centeredView, model.bvh, marker);
   return canKeepDirection

@@ -29,6 +29,12 @@ export function getAngleDifference(from, to) {
   return euclideanModulo(to - from + Math.PI, 2 * Math.PI) - Math.PI;
 }
 
+export function arePosesEqual(a, b) {
+  return (
+    a.target.equals(b.target) && ['azimuth', 'elevation', 'zoom'].every((key) => a[key] === b[key])
+  );
+}
+
 export function clampZoom(zoom) {
   return clamp(zoom, MIN_ZOOM, MAX_ZOOM);
 }

@@ -12,6 +12,7 @@ const OWN_MARKER_CLEARANCE_DP = 10;
 
 /** Where to look for room. Row offsets are in label heights, and the rest in dp. */
 const OFF_BODY_SEARCH = { gap: 26, maxShift: 160, rowOffsets: [0, -0.8, 0.8, -2, 2] };
+const NEAR_OFF_BODY_SEARCH = { ...OFF_BODY_SEARCH, maxShift: 64 };
 const ON_SKIN_SEARCH = { gap: 14, maxShift: 18, rowOffsets: [0, -0.9, 0.9] };
 const EXTENDED_SEARCH = { gap: 22, maxShift: 120, rowOffsets: [0, -1.3, 1.3, -2.5, 2.5, -4, 4] };
 const STACKED_ROW_OFFSETS = [-1.5, 1.5, -3, 3, -4.5, 4.5];
@@ -163,5 +164,14 @@ export function createLabelPlacer(view, spheres, markerAnchors, obstacles) {
     );
   }
 
-  return { findPlacement, findAnyPlacement, occupy };
+  /** For a label that belongs next to its anchor, even if that is on the skin. */
+  function findNearPlacement(request) {
+    return (
+      findSidePlacement(offBodyGrid, request, NEAR_OFF_BODY_SEARCH, hasClearLeader) ??
+      markOverSkin(findSidePlacement(onSkinGrid, request, ON_SKIN_SEARCH, hasClearLeader)) ??
+      findAnyPlacement(request)
+    );
+  }
+
+  return { findPlacement, findNearPlacement, findAnyPlacement, occupy };
 }

@@ -143,7 +143,10 @@ export function layoutLabels(view, model, options) {
 
   const labels = [];
   for (const request of requiredRequests) {
-    const placement = placer.findAnyPlacement(request);
+    const placement =
+      request.content.kind === 'selected'
+        ? placer.findAnyPlacement(request)
+        : placer.findNearPlacement(request);
     if (!placement) continue;
     placer.occupy(placement);
     labels.push(createLabel(request, placement));
