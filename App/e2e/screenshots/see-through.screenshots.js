@@ -19,7 +19,7 @@ test('see-through', async ({ page, t, capture }) => {
 
   const { x, y } = getMedianPoint(findLiverPixels(image));
   await page.touchscreen.tap(x, y);
-  const callout = page.getByRole('group', { name: t('seeThrough:organ.liver.name'), exact: true });
+  const callout = page.getByRole('group', { name: t('seeThrough:organ.liver'), exact: true });
   await callout.waitFor();
   await capture('see-through-organ-callout');
   await callout.getByRole('button', { name: t('close') }).tap();

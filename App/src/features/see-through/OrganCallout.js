@@ -3,22 +3,14 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import {
-  Chip,
-  ChipGroup,
-  EntranceView,
-  FloatingBar,
-  Icon,
-  IconButton,
-  Text,
-} from '../../components';
+import { Chip, ChipGroup, EntranceView, FloatingBar, IconButton, Text } from '../../components';
 import { MeridianChip } from '../../components/MeridianChip';
 import { getOrgan } from '../../domain/anatomy';
 import { organToggled, pathwayToggled } from '../../store/seeThroughSlice';
 import { createStyles, SPACING } from '../../theme';
 import { OrganThumbnail } from './OrganThumbnail';
 
-const MAX_WIDTH = 400;
+const MAX_WIDTH = 360;
 
 /** Names a tapped organ, and offers its meridian and internal pathway. It goes when the organ does. */
 export function OrganCallout({ organId, onClose, onShowMeridian }) {
@@ -30,7 +22,7 @@ export function OrganCallout({ organId, onClose, onShowMeridian }) {
 
   const organ = getOrgan(organId);
   const { meridianId } = organ;
-  const name = t(`organ.${organId}.name`);
+  const name = t(`organ.${organId}`);
   const meridianLabel = t('callout.meridian', { meridian: t(`atlas:meridian.${meridianId}`) });
 
   function hideOrgan() {
@@ -48,13 +40,15 @@ export function OrganCallout({ organId, onClose, onShowMeridian }) {
               {name}
             </Text>
             <Text variant="footnote" color="textSecondary">
-              {t(`callout.${organ.kind}`, {
-                nameZh: organ.nameZh,
-                pinyin: organ.pinyin,
-                pair: t(`organ.${organId}.pair`),
-              })}
+              {t(`callout.${organ.kind}`, { nameZh: organ.nameZh, pinyin: organ.pinyin })}
             </Text>
           </View>
+          <IconButton
+            icon={EyeOff}
+            label={t('callout.hide')}
+            color="textSecondary"
+            onPress={hideOrgan}
+          />
           <IconButton icon={X} label={t('common:close')} color="textSecondary" onPress={onClose} />
         </View>
         <ChipGroup style={styles.actions}>
@@ -63,11 +57,6 @@ export function OrganCallout({ organId, onClose, onShowMeridian }) {
             label={t('callout.pathway')}
             isSelected={pathwayIds.includes(meridianId)}
             onPress={() => dispatch(pathwayToggled(meridianId))}
-          />
-          <Chip
-            label={t('callout.hide')}
-            leading={<Icon icon={EyeOff} size="sm" />}
-            onPress={hideOrgan}
           />
         </ChipGroup>
       </FloatingBar>
@@ -79,11 +68,11 @@ const useStyles = createStyles(({ spacing, radii }) => ({
   container: { width: '100%', maxWidth: MAX_WIDTH },
   card: {
     alignItems: 'stretch',
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.xs,
     paddingLeft: spacing.md,
     borderRadius: radii.lg,
   },
   header: { flexDirection: 'row', alignItems: 'center' },
   names: { flex: 1, marginLeft: spacing.md },
-  actions: { marginTop: spacing.xs, paddingRight: spacing.md },
+  actions: { paddingRight: spacing.md },
 }));

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { SectionHeader, Text } from '../../components';
 import { ORGAN_IDS, ORGANS, PATHWAY_ONLY_IDS } from '../../domain/anatomy';
-import { allOrgansSwitched, organToggled } from '../../store/seeThroughSlice';
+import { allOrgansSwitched } from '../../store/seeThroughSlice';
 import { createStyles } from '../../theme';
-import { OrganTile } from './OrganTile';
+import { OrganGrid } from './OrganGrid';
 import { PathwaySwitch } from './PathwaySwitch';
 import { SelectionBar } from './SelectionBar';
 
@@ -15,28 +15,19 @@ export function OrganSwitches() {
   const styles = useStyles();
   const { t } = useTranslation('seeThrough');
   const dispatch = useDispatch();
-  const organIds = useSelector((state) => state.seeThrough.organIds);
+  const visibleCount = useSelector((state) => state.seeThrough.organIds.length);
 
   return (
     <View>
       <SelectionBar
-        visibleCount={organIds.length}
+        visibleCount={visibleCount}
         totalCount={ORGAN_IDS.length}
         onSwitchAll={(areVisible) => dispatch(allOrgansSwitched(areVisible))}
       />
       {ORGAN_KINDS.map((kind) => (
         <View key={kind} style={styles.section}>
           <SectionHeader title={t(`group.${kind}`)} />
-          <View style={styles.grid}>
-            {ORGANS.filter((organ) => organ.kind === kind).map(({ id }) => (
-              <OrganTile
-                key={id}
-                organId={id}
-                isVisible={organIds.includes(id)}
-                onPress={() => dispatch(organToggled(id))}
-              />
-            ))}
-          </View>
+          <OrganGrid organs={ORGANS.filter((organ) => organ.kind === kind)} />
         </View>
       ))}
       <SectionHeader title={t('group.pathwayOnly')} />
@@ -52,5 +43,4 @@ export function OrganSwitches() {
 
 const useStyles = createStyles(({ spacing }) => ({
   section: { gap: spacing.xs, marginBottom: spacing.md },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xxs },
 }));

@@ -1,19 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, Text, Touchable } from '../../components';
-import { createStyles, MAX_FONT_SCALE } from '../../theme';
+import { createStyles } from '../../theme';
 import { OrganThumbnail } from './OrganThumbnail';
 
-/** Fits the longest word, "Gallbladder", at a font scale of 1. */
-const MIN_WIDTH = 78;
-
-export function OrganTile({ organId, isVisible, onPress }) {
+export function OrganTile({ organId, width, isVisible, onPress }) {
   const styles = useStyles();
   const { t } = useTranslation('seeThrough');
-  const { fontScale } = useWindowDimensions();
-  const name = t(`organ.${organId}.name`);
-  const minWidth = MIN_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const name = t(`organ.${organId}`);
 
   return (
     <Touchable
@@ -21,7 +16,7 @@ export function OrganTile({ organId, isVisible, onPress }) {
       aria-label={name}
       aria-checked={isVisible}
       onPress={onPress}
-      style={[styles.cell, { minWidth }]}
+      style={[styles.cell, { width }]}
     >
       <View style={[styles.tile, isVisible && styles.visibleTile]}>
         <OrganThumbnail organId={organId} style={!isVisible && styles.hiddenThumbnail} />
@@ -43,7 +38,7 @@ export function OrganTile({ organId, isVisible, onPress }) {
 }
 
 const useStyles = createStyles(({ colors, spacing, radii }) => ({
-  cell: { width: '33.33%', padding: spacing.xxs },
+  cell: { padding: spacing.xxs },
   tile: {
     flexGrow: 1,
     alignItems: 'center',

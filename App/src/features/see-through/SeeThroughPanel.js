@@ -1,30 +1,42 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { PanelHeader, SegmentedControl } from '../../components';
-import { createStyles } from '../../theme';
+import { createStyles, useIsWideLayout } from '../../theme';
 import { OrganSwitches } from './OrganSwitches';
 import { PathwaySwitches } from './PathwaySwitches';
 import { SkinOpacitySlider } from './SkinOpacitySlider';
 
 const TABS = ['organs', 'pathways'];
+const HEADER_TABS_WIDTH = 168;
 
 export function SeeThroughPanel({ onClose }) {
   const styles = useStyles();
   const { t } = useTranslation('seeThrough');
   const [tab, setTab] = useState(TABS[0]);
+  const isWide = useIsWideLayout();
+  const { fontScale } = useWindowDimensions();
+  // The bottom panel of a narrow window is short, so the tabs share the title row if they fit.
+  const areTabsInHeader = !isWide && fontScale <= 1;
+
+  const tabs = (
+    <SegmentedControl
+      label={t('title')}
+      options={TABS.map((value) => ({ value, label: t(`tab.${value}`) }))}
+      value={tab}
+      onChange={setTab}
+      style={areTabsInHeader && styles.headerTabs}
+    />
+  );
 
   return (
     <>
-      <PanelHeader title={t('title')} onClose={onClose} />
-      <ScrollView contentContainerStyle={styles.content}>
+      <PanelHeader title={t('title')} onClose={onClose}>
+        {areTabsInHeader && tabs}
+      </PanelHeader>
+      <ScrollView key={tab} contentContainerStyle={styles.content}>
         <SkinOpacitySlider />
-        <SegmentedControl
-          label={t('title')}
-          options={TABS.map((value) => ({ value, label: t(`tab.${value}`) }))}
-          value={tab}
-          onChange={setTab}
-        />
+        {!areTabsInHeader && tabs}
         {tab === 'organs' ? <OrganSwitches /> : <PathwaySwitches />}
       </ScrollView>
     </>
@@ -32,5 +44,6 @@ export function SeeThroughPanel({ onClose }) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
+  headerTabs: { width: HEADER_TABS_WIDTH },
   content: { paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
 }));
