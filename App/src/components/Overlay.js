@@ -1,8 +1,11 @@
-import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 import { useTheme, useTransitionDuration } from '../theme';
 
 export const MODAL_ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
+
+/** `onModalHide` precedes the native dismissal, and until then iOS cannot present another modal. */
+const HIDDEN_EVENT_NAME = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
 
 /** The modal layer under dialogs and menus. `onHidden` runs once it has left the screen. */
 export function Overlay({ isVisible, onClose, onHidden, scrimOpacity = 0.55, style, ...props }) {
@@ -13,7 +16,7 @@ export function Overlay({ isVisible, onClose, onHidden, scrimOpacity = 0.55, sty
     <Modal
       isVisible={isVisible}
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      {...{ [HIDDEN_EVENT_NAME]: onHidden }}
       animationIn="fadeIn"
       animationOut="fadeOut"
       animationInTiming={duration}

@@ -16,7 +16,8 @@ export function Slider({ label, valueText, value, min, max, step = 1, onChange, 
         </Text>
       </View>
       <NativeSlider
-        aria-label={label}
+        // The library passes props straight to its native view, which has no `aria-label`.
+        accessibilityLabel={label}
         aria-valuetext={valueText}
         value={value}
         minimumValue={min}
