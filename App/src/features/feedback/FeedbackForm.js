@@ -51,6 +51,8 @@ export function FeedbackForm({ initialDraft, itemId, onCancel }) {
   });
   const { values, isSubmitting, status: errorCode } = form;
   const length = countCodePoints(values.message);
+  // Formik is also submitting while it rejects a draft, which must not close the keyboard.
+  const isStoring = isSubmitting && form.isValid;
 
   useEffect(() => {
     dispatch(feedbackDraftChanged({ itemId, draft: values }));
@@ -61,7 +63,7 @@ export function FeedbackForm({ initialDraft, itemId, onCancel }) {
       <PointField
         pointCode={values.pointCode}
         onChange={(pointCode) => form.setFieldValue('pointCode', pointCode)}
-        isDisabled={isSubmitting}
+        isDisabled={isStoring}
       />
       <TextField
         label={t('message.label')}
@@ -69,7 +71,7 @@ export function FeedbackForm({ initialDraft, itemId, onCancel }) {
         multiline
         numberOfLines={8}
         maxLength={MAX_INPUT_LENGTH}
-        readOnly={isSubmitting && form.isValid}
+        readOnly={isStoring}
         value={values.message}
         onChangeText={(text) => form.setFieldValue('message', removeNulCharacters(text))}
         hint={t('message.hint', MESSAGE_LENGTH_RANGE)}
@@ -89,7 +91,7 @@ export function FeedbackForm({ initialDraft, itemId, onCancel }) {
           variant="primary"
           icon={Send}
           label={t(itemId ? 'sendAgain' : 'send')}
-          isBusy={isSubmitting}
+          isBusy={isStoring}
           onPress={form.submitForm}
           style={styles.action}
         />

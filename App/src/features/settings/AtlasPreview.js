@@ -10,9 +10,9 @@ import { createStyles, POINT_COLORS, VIEWPORT_COLORS } from '../../theme';
 import { ForearmDrawing } from './ForearmDrawing';
 
 const ASPECT_RATIO = 2;
+const MAX_HEIGHT = 320;
 /** The visible part of the drawing, in its centimetres. */
 const VIEW_CM = { left: -33, width: 55 };
-const LABEL_OFFSET_CM = 5.2;
 const LABEL_WIDTH = 120;
 
 /** Typical adult positions in the drawing's centimetres. */
@@ -74,11 +74,8 @@ function PreviewContent({ width, height }) {
           ))}
         </G>
       </Svg>
-      {MARKERS.filter(({ hasLabel }) => hasLabel).map(({ code, x }) => (
-        <View
-          key={code}
-          style={[styles.labelAnchor, { left: getX(x), top: getY(LABEL_OFFSET_CM) }]}
-        >
+      {MARKERS.filter(({ hasLabel }) => hasLabel).map(({ code, x, y }) => (
+        <View key={code} style={[styles.labelAnchor, { left: getX(x), top: getY(y) }]}>
           <Text variant="serifSmall" allowFontScaling={false} style={styles.label}>
             {getPointName(getPoint(code))}
           </Text>
@@ -109,12 +106,18 @@ export function AtlasPreview() {
 }
 
 const useStyles = createStyles(({ spacing, radii }) => ({
-  preview: { aspectRatio: ASPECT_RATIO, backgroundColor: VIEWPORT_COLORS.backgroundEdge },
+  preview: {
+    width: '100%',
+    maxHeight: MAX_HEIGHT,
+    aspectRatio: ASPECT_RATIO,
+    backgroundColor: VIEWPORT_COLORS.backgroundEdge,
+  },
   content: { position: 'absolute' },
   labelAnchor: {
     position: 'absolute',
     width: LABEL_WIDTH,
     marginLeft: -LABEL_WIDTH / 2,
+    marginTop: spacing.lg,
     alignItems: 'center',
   },
   label: {
