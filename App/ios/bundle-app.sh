@@ -7,7 +7,7 @@ if [[ -f "$PROJECT_DIR/.xcode.env.local" ]]; then
   source "$PROJECT_DIR/.xcode.env.local"
 fi
 
-export PROJECT_ROOT="$(dirname "$PROJECT_DIR")"
+PROJECT_ROOT="$(dirname "$PROJECT_DIR")"
 cd "$PROJECT_ROOT"
 "$NODE_BINARY" content/build.js
 
@@ -18,8 +18,8 @@ else
   "$NODE_BINARY" ../scripts/checkApiUrl.js
 fi
 
-export ENTRY_FILE="$PROJECT_ROOT/index.js"
-export CLI_PATH="$("$NODE_BINARY" --print "require.resolve('@expo/cli', { paths: [require.resolve('expo/package.json')] })")"
-export BUNDLE_COMMAND="export:embed"
+ENTRY_FILE="$PROJECT_ROOT/index.js"
+CLI_PATH="$("$NODE_BINARY" --print "require.resolve('@expo/cli', { paths: [require.resolve('expo/package.json')] })")"
+export PROJECT_ROOT ENTRY_FILE CLI_PATH BUNDLE_COMMAND="export:embed"
 REACT_NATIVE_DIRECTORY="$(dirname "$("$NODE_BINARY" --print "require.resolve('react-native/package.json')")")"
 "$REACT_NATIVE_DIRECTORY/scripts/react-native-xcode.sh"
