@@ -92,6 +92,7 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     gap: spacing.md,
   },
   titleGroup: {
+    flexWrap: 'wrap',
     minHeight: TOUCH_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',

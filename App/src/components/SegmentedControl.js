@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createStyles, SHADOWS, TOUCH_TARGET_SIZE } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -6,6 +6,7 @@ import { Touchable } from './Touchable';
 /** `options` is `[{ value, label }]`; `label` names the whole control for screen readers. */
 export function SegmentedControl({ label, options, value, onChange, style }) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
     <View role="tablist" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
@@ -16,7 +17,7 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, fontScale > 1 ? styles.sizedByLabel : styles.equal]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
@@ -41,7 +42,10 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     borderRadius: radii.md,
     backgroundColor: colors.surfaceVariant,
   },
-  target: { flex: 1, minHeight: TOUCH_TARGET_SIZE, paddingVertical: spacing.xs },
+  equal: { flex: 1 },
+  // At large text sizes, equal widths would break a long word.
+  sizedByLabel: { flexGrow: 1, flexShrink: 1 },
+  target: { minHeight: TOUCH_TARGET_SIZE, paddingVertical: spacing.xs },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -42,6 +42,7 @@ export function PointDetail({
   isInSheet = false,
   onClose,
   onSelectPoint,
+  onTabChange,
   ...overviewProps
 }) {
   const styles = useStyles();
@@ -51,6 +52,11 @@ export function PointDetail({
   const [tab, setTab] = useState('overview');
   const point = getPoint(pointCode);
   const isCompact = isInSheet || windowHeight < MIN_FOOTER_WINDOW_HEIGHT;
+
+  function selectTab(nextTab) {
+    setTab(nextTab);
+    onTabChange?.(nextTab);
+  }
 
   useEffect(() => {
     dispatch(pointViewed(pointCode));
@@ -71,7 +77,7 @@ export function PointDetail({
           label={t('tabs')}
           options={TABS.map((value) => ({ value, label: t(`tab.${value}`) }))}
           value={tab}
-          onChange={setTab}
+          onChange={selectTab}
           style={styles.panel}
         />
         {isCompact && <AdjacentPointArrows point={point} onSelectPoint={onSelectPoint} />}
@@ -79,7 +85,11 @@ export function PointDetail({
       {/* The key resets the scroll position for each point. */}
       <View key={pointCode} style={styles.panel}>
         {tab === 'overview' ? (
-          <OverviewTab point={point} onSeeClassics={() => setTab('classics')} {...overviewProps} />
+          <OverviewTab
+            point={point}
+            onSeeClassics={() => selectTab('classics')}
+            {...overviewProps}
+          />
         ) : (
           <ClassicsTab pointCode={pointCode} />
         )}

@@ -89,7 +89,7 @@ export function Viewer({ size, routeParams }) {
       )}
       <ViewerPanels
         panels={panels}
-        bottomPanelHeight={layout.edges.bottom}
+        layout={layout}
         onOpenPointTable={() => setDialogName('pointTable')}
       />
       <SearchDialog

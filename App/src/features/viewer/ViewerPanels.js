@@ -1,26 +1,24 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useIsWideLayout } from '../../theme';
 import { MeridianDetail } from '../meridian-detail';
 import { PointDetail, PointDetailSheet } from '../point-detail';
 import { SeeThroughPanel } from '../see-through';
-import { getSheetHeight } from './getViewerLayout';
 import { LayersPanel } from './LayersPanel';
 import { BottomPanel, DockedPanel, Drawer } from './Panel';
 
 /** The open `panels`: docked on wide windows, and a drawer, bottom panel or sheet on narrow ones. */
-export function ViewerPanels({ panels, bottomPanelHeight, onOpenPointTable }) {
+export function ViewerPanels({ panels, layout, onOpenPointTable }) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const isWide = useIsWideLayout();
-  const windowHeight = useWindowDimensions().height;
   const { selectedPointCode, highlightedMeridianId } = useSelector((state) => state.viewer);
   const { toolPanel, detailPanel } = panels;
 
   const detailProps = { onClose: panels.closeDetail, onSelectPoint: panels.flyToPoint };
   const pointProps = {
     ...detailProps,
+    onTabChange: panels.setPointTab,
     onHighlightMeridian: panels.highlightMeridian,
     onSuggestCorrection: (pointCode) => navigation.navigate('Feedback', { pointCode }),
   };
@@ -58,12 +56,12 @@ export function ViewerPanels({ panels, bottomPanelHeight, onOpenPointTable }) {
     <>
       {openPanel === 'layers' && <Drawer onClose={panels.closeTool}>{content.layers}</Drawer>}
       {(openPanel === 'seeThrough' || openPanel === 'meridian') && (
-        <BottomPanel height={bottomPanelHeight}>{content[openPanel]}</BottomPanel>
+        <BottomPanel height={layout.edges.bottom}>{content[openPanel]}</BottomPanel>
       )}
       {/* The sheet is a modal, which would stay above any other screen. */}
       <PointDetailSheet
         pointCode={isFocused ? selectedPointCode : null}
-        height={getSheetHeight(windowHeight)}
+        height={layout.sheetHeight}
         {...pointProps}
       />
     </>

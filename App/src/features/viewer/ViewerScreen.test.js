@@ -144,3 +144,13 @@ test('reports the fallback to low detail', () => {
 
   expect(screen.getByText(/less detail/)).toBeOnTheScreen();
 });
+
+test('gives the passages a taller sheet on a phone', () => {
+  renderViewer({ window: PHONE_WINDOW });
+  tapPoints(['SP6']);
+  const overviewInset = getSceneProps().insets.bottom;
+
+  pressControl('tab', 'Classics');
+
+  expect(getSceneProps().insets.bottom).toBeGreaterThan(overviewInset);
+});

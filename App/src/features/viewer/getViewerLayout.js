@@ -8,15 +8,15 @@ const MIN_CONTROL_ROW_WIDTH = 500;
 const MIN_VIEW_BAR_WIDTH = 760;
 const VIEW_BAR_WIDTH = 300;
 const CONTROL_PITCH = TOUCH_TARGET_SIZE + SPACING.sm;
-const SHEET_HEIGHT = { fraction: 0.54, min: 250, max: 560 };
+/** By the tab of Point Detail. Passages need more room than the model above them does. */
+const SHEET_HEIGHTS = {
+  overview: { fraction: 0.54, min: 250, max: 560 },
+  classics: { fraction: 0.76, min: 250, max: 820 },
+};
 const BOTTOM_PANEL_HEIGHT = { fraction: 0.45, min: 180, max: 440 };
 
 function scaleHeight(height, { fraction, min, max }) {
   return Math.round(Math.min(Math.max(height * fraction, min), max));
-}
-
-export function getSheetHeight(windowHeight) {
-  return scaleHeight(windowHeight, SHEET_HEIGHT);
 }
 
 /** Whether a viewer `width` dp wide has room for the tool panel beside the detail panel. */
@@ -33,11 +33,11 @@ function getWideEdges({ safeArea, toolPanel, detailPanel }) {
   };
 }
 
-function getNarrowEdges({ size, windowHeight, safeArea, toolPanel, detailPanel }) {
+function getNarrowEdges({ size, windowHeight, safeArea, toolPanel, detailPanel }, sheetHeight) {
   const edges = { ...safeArea, bottom: 0 };
   if (detailPanel === 'point') {
     // The sheet also covers the bottom tabs, which lie below the viewer.
-    return { ...edges, bottom: getSheetHeight(windowHeight) - (windowHeight - size.height) };
+    return { ...edges, bottom: sheetHeight - (windowHeight - size.height) };
   }
   if (detailPanel === 'meridian' || toolPanel === 'seeThrough') {
     return { ...edges, bottom: scaleHeight(size.height, BOTTOM_PANEL_HEIGHT) };
@@ -65,8 +65,9 @@ function getControlRects({ size, edges, margin, isCompact, hasViewBar }) {
  * ('point', 'meridian' or null) are open. `edges` is what panels and system bars cover, in dp from
  * each side; `insets` adds the floating controls, and is what the camera keeps clear of.
  */
-export function getViewerLayout({ isWide, isDrawing, areHintsEnabled, ...state }) {
-  const edges = isWide ? getWideEdges(state) : getNarrowEdges(state);
+export function getViewerLayout({ isWide, isDrawing, areHintsEnabled, pointTab, ...state }) {
+  const sheetHeight = scaleHeight(state.windowHeight, SHEET_HEIGHTS[pointTab]);
+  const edges = isWide ? getWideEdges(state) : getNarrowEdges(state, sheetHeight);
   const margin = isWide ? SPACING.lg : SPACING.md;
   const freeWidth = state.size.width - edges.left - edges.right;
   const hasControls = isWide || state.detailPanel !== 'point';
@@ -81,6 +82,7 @@ export function getViewerLayout({ isWide, isDrawing, areHintsEnabled, ...state }
   return {
     edges,
     margin,
+    sheetHeight,
     hasControls,
     isCompact,
     hasHints: areHintsEnabled && !isDrawing && !hasBottomPanel,

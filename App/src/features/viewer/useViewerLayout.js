@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { useIsWideLayout } from '../../theme';
 import { getViewerLayout } from './getViewerLayout';
 
-export function useViewerLayout(size, { toolPanel, detailPanel }) {
+export function useViewerLayout(size, { toolPanel, detailPanel, pointTab }) {
   const isWide = useIsWideLayout();
   const windowHeight = useWindowDimensions().height;
   const safeArea = useSafeAreaInsets();
@@ -21,9 +21,20 @@ export function useViewerLayout(size, { toolPanel, detailPanel }) {
         isWide,
         toolPanel,
         detailPanel,
+        pointTab,
         isDrawing,
         areHintsEnabled,
       }),
-    [size, windowHeight, safeArea, isWide, toolPanel, detailPanel, isDrawing, areHintsEnabled],
+    [
+      size,
+      windowHeight,
+      safeArea,
+      isWide,
+      toolPanel,
+      detailPanel,
+      pointTab,
+      isDrawing,
+      areHintsEnabled,
+    ],
   );
 }

@@ -24,6 +24,7 @@ export function useViewerPanels(width) {
     canDockBothPanels(windowWidth) ? 'layers' : null,
   );
   const [isMeridianRequested, setIsMeridianRequested] = useState(false);
+  const [pointTab, setPointTab] = useState('overview');
   const [flight, setFlight] = useState(null);
 
   const hasRoomForBoth = isWide && canDockBothPanels(width);
@@ -32,6 +33,9 @@ export function useViewerPanels(width) {
   const isToolAvailable =
     (hasRoomForBoth || !detailPanel) && (requestedTool !== 'seeThrough' || isSeeThrough);
   const toolPanel = isToolAvailable ? requestedTool : null;
+
+  // Point Detail opens on its first tab.
+  if (!selectedPointCode && pointTab !== 'overview') setPointTab('overview');
 
   // An effect, so that the scene has the insets of the opened panel before the flight is planned.
   useEffect(() => {
@@ -106,6 +110,8 @@ export function useViewerPanels(width) {
   return {
     toolPanel,
     detailPanel,
+    pointTab,
+    setPointTab,
     selectPoint,
     flyToPoint,
     openMeridian,
