@@ -21,7 +21,7 @@ test('yunqi year', async ({ page, t, capture }) => {
   await scrollToTop(page.getByText(t('yunqi:reading.sectionTitle', { year: 2026 })));
   await capture('yunqi-readings');
 
-  await page.getByRole('textbox').fill('2039-04-03');
+  await openDate(page, '2039-04-03');
   await capture('yunqi-boundary-day');
 
   for (const tab of ['movement', 'pattern']) {

@@ -1,24 +1,28 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useRef, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button, EmptyState, IconButton, Screen, SegmentedControl } from '../../components';
 import { DateField } from '../../components/DateField';
 import { createStyles, useIsWideLayout } from '../../theme';
 import { GlossaryProvider } from './glossary/GlossaryProvider';
 import { OptionsDialog } from './OptionsDialog';
+import { useScaledWindowWidth } from './useScaledWindowWidth';
 import { useYunqiDate } from './useYunqiDate';
 import { useYunqiText } from './useYunqiText';
 import { YunqiResults } from './YunqiResults';
 
 const VIEWS = ['year', 'derivation', 'sixtyYears'];
 const MAX_CONTENT_WIDTH = 1400;
+const FULL_TITLE_MIN_WIDTH = 480;
 const VIEW_SWITCH_WIDTH = 290;
 
 export function YunqiScreen() {
   const styles = useStyles();
   const { t } = useYunqiText();
   const isWide = useIsWideLayout();
+  const { fontScale } = useWindowDimensions();
+  const hasFullTitle = useScaledWindowWidth() >= FULL_TITLE_MIN_WIDTH;
   const { options, query, setDate, resetToToday } = useYunqiDate();
   const [view, setView] = useState('year');
   const [areOptionsVisible, setAreOptionsVisible] = useState(false);
@@ -35,7 +39,7 @@ export function YunqiScreen() {
       options={VIEWS.map((value) => ({ value, label: t(`view.${value}`) }))}
       value={view}
       onChange={changeView}
-      style={isWide ? styles.wideViewSwitch : styles.fullWidth}
+      style={isWide ? { width: VIEW_SWITCH_WIDTH * fontScale } : styles.fullWidth}
     />
   );
   const controls = (
@@ -47,12 +51,14 @@ export function YunqiScreen() {
         hasStepButtons={isWide}
         style={!isWide && styles.narrowDateField}
       />
-      <Button label={t('today')} onPress={resetToToday} />
-      <IconButton
-        icon={SlidersHorizontal}
-        label={t('options.title')}
-        onPress={() => setAreOptionsVisible(true)}
-      />
+      <View style={styles.buttons}>
+        <Button label={t('today')} onPress={resetToToday} />
+        <IconButton
+          icon={SlidersHorizontal}
+          label={t('options.title')}
+          onPress={() => setAreOptionsVisible(true)}
+        />
+      </View>
       {!isWide && viewSwitch}
     </View>
   );
@@ -60,7 +66,7 @@ export function YunqiScreen() {
   return (
     <GlossaryProvider>
       <Screen
-        title={t(isWide ? 'title' : 'shortTitle')}
+        title={t(hasFullTitle ? 'title' : 'shortTitle')}
         badge={t('common:forReference')}
         actions={controls}
         maxWidth={MAX_CONTENT_WIDTH}
@@ -97,7 +103,7 @@ const useStyles = createStyles(({ spacing }) => ({
     alignItems: 'flex-start',
     gap: spacing.sm,
   },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
   fullWidth: { width: '100%' },
   narrowDateField: { flexGrow: 1 },
-  wideViewSwitch: { width: VIEW_SWITCH_WIDTH },
 }));

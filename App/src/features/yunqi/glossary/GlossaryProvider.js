@@ -1,6 +1,6 @@
-import { createContext, useCallback, useContext, useState } from 'react';
+import { createContext, Fragment, useCallback, useContext, useState } from 'react';
 import { View } from 'react-native';
-import { Dialog, Text } from '../../../components';
+import { Dialog, Divider, Text } from '../../../components';
 import { getTermKey, useYunqiText } from '../useYunqiText';
 import { TERM_PINYIN } from './terms';
 
@@ -25,7 +25,7 @@ function Definition({ termId }) {
 }
 
 export function GlossaryProvider({ children }) {
-  const { t } = useYunqiText();
+  const { t, isChinese } = useYunqiText();
   // `termId` outlives `isVisible`, so that the dialog keeps its content while it fades out.
   const [{ isVisible, termId }, setDialog] = useState({ isVisible: false });
   const openGlossary = useCallback((id) => setDialog({ isVisible: true, termId: id }), []);
@@ -42,12 +42,15 @@ export function GlossaryProvider({ children }) {
           <Definition termId={termId} />
         ) : (
           Object.keys(TERM_PINYIN).map((id) => (
-            <View key={id}>
-              <Text role="heading" variant="bodyStrong">
-                {t(getTermKey(id))}
-              </Text>
-              <Definition termId={id} />
-            </View>
+            <Fragment key={id}>
+              <Divider />
+              <View>
+                <Text role="heading" variant={isChinese ? 'serifStrong' : 'bodyStrong'}>
+                  {t(getTermKey(id))}
+                </Text>
+                <Definition termId={id} />
+              </View>
+            </Fragment>
           ))
         )}
       </Dialog>

@@ -16,9 +16,11 @@ export function Term({ termId, label, style, children }) {
       onPress={() => openGlossary(termId)}
       style={[styles.target, style]}
     >
-      <Text variant="label" color="textSecondary" style={styles.label}>
-        {label ?? name}
-      </Text>
+      <View style={styles.underline}>
+        <Text variant="label" color="textSecondary">
+          {label ?? name}
+        </Text>
+      </View>
       {children}
     </Touchable>
   );
@@ -42,10 +44,12 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     maxWidth: '100%',
     justifyContent: 'center',
   },
-  label: {
-    textDecorationLine: 'underline',
-    textDecorationStyle: 'dotted',
-    textDecorationColor: colors.outline,
+  // A border, because a text underline runs through Chinese characters.
+  underline: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    borderBottomWidth: 1,
+    borderColor: colors.outline,
   },
   list: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
 }));

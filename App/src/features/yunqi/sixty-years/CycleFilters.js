@@ -60,7 +60,7 @@ export function CycleFilters({ filters, onChange }) {
       ) : (
         <ScrollView
           horizontal
-          showsHorizontalScrollIndicator={false}
+          persistentScrollbar
           style={styles.scroller}
           contentContainerStyle={styles.scrollerContent}
         >
@@ -76,7 +76,7 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
   label: { width: GROUP_LABEL_WIDTH, paddingVertical: spacing.md },
   chips: { flex: 1 },
   scroller: { marginHorizontal: -spacing.lg },
-  scrollerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  scrollerContent: { gap: spacing.xs, paddingHorizontal: spacing.lg },
   swatch: {
     width: ICON_SIZES.sm,
     height: ICON_SIZES.sm,

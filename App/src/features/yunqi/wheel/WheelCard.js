@@ -1,6 +1,6 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Card, IconButton, Text } from '../../../components';
 import { getStepIndices, getYearTerms, isInPeriod } from '../../../domain/yunqi';
 import { createStyles } from '../../../theme';
@@ -17,6 +17,7 @@ export function WheelCard({ result, options, query, stepIndices, onSelectStep, o
   const styles = useStyles();
   const { t, getPaired, formatDay } = useYunqiText();
   const openGlossary = useOpenGlossary();
+  const { fontScale } = useWindowDimensions();
   const [size, handleLayout] = useMeasuredWidth();
   // The dragged date stays here until release, so a drag renders nothing outside this card.
   const [previewDate, setPreviewDate] = useState(null);
@@ -68,7 +69,7 @@ export function WheelCard({ result, options, query, stepIndices, onSelectStep, o
       <WheelLegend
         result={result}
         stepIndices={shownIndices}
-        columnCount={size >= ONE_ROW_LEGEND_MIN_WIDTH ? 4 : 2}
+        columnCount={size >= ONE_ROW_LEGEND_MIN_WIDTH * fontScale ? 4 : 2}
       />
       <Text variant="footnote" color="textSecondary">
         {t('wheel.hint')}

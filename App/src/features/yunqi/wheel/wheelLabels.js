@@ -8,9 +8,11 @@ import { FONT_FAMILIES } from '../../../theme';
 import { getMovementKey, getQiKey } from '../useYunqiText';
 import { TERM_ANGLE } from './wheelGeometry';
 
-/** Font sizes as fractions of the outer radius, and their minimum in dp. */
+/** Font sizes as fractions of the outer radius. */
 const FONT_FRACTIONS = { guestQi: 0.066, hostQi: 0.06, guestMovement: 0.056, hostMovement: 0.056 };
-const MIN_FONT_SIZE = 10;
+/** A small wheel enlarges its labels towards LEGIBLE_FONT_SIZE, as far as its rings allow. */
+const LEGIBLE_FONT_SIZE = 10;
+const MAX_FONT_FRACTION = 0.08;
 const CHINESE_FONT_SCALE = 1.14;
 const FIRST_LINE_SCALE = 0.94;
 const SECOND_LINE_SCALE = 0.86;
@@ -40,7 +42,8 @@ export function getSegmentContent(result, ringId, stepIndex) {
 /** Returns the one or two lines, as `{ text, fontFamily, fontSize }`, that label a segment. */
 export function createSegmentLines({ shortKey, roleKey }, ringId, layout, yunqiText) {
   const { t, isChinese, getChinese } = yunqiText;
-  const fontSize = Math.max(MIN_FONT_SIZE, FONT_FRACTIONS[ringId] * layout.outerRadius);
+  const minFontSize = Math.min(LEGIBLE_FONT_SIZE, MAX_FONT_FRACTION * layout.outerRadius);
+  const fontSize = Math.max(minFontSize, FONT_FRACTIONS[ringId] * layout.outerRadius);
   const keys = roleKey ? [shortKey, roleKey] : [shortKey];
   const chineseLine = { text: keys.map(getChinese).join(' · '), fontFamily: FONT_FAMILIES.serif };
 

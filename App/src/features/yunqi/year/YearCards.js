@@ -8,6 +8,7 @@ import { useScaledWindowWidth } from '../useScaledWindowWidth';
 import { getMovementKey, getQiKey, getTermKey, useYunqiText } from '../useYunqiText';
 
 // The window width for each card, from which its three facts fit in full rows and in columns.
+// The Chinese names are short enough for columns at any width.
 const FACT_ROWS_MIN_WIDTH = 360;
 const FACT_COLUMNS_MIN_WIDTH = 520;
 
@@ -107,7 +108,10 @@ function YearCard({ result, query, isPaired, isOpen, onOpen }) {
           <CompactYearFacts result={result} />
         </>
       ) : (
-        <YearFacts result={result} hasColumns={availableWidth >= FACT_COLUMNS_MIN_WIDTH} />
+        <YearFacts
+          result={result}
+          hasColumns={isChinese || availableWidth >= FACT_COLUMNS_MIN_WIDTH}
+        />
       )}
     </Container>
   );

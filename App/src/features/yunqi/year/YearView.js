@@ -12,7 +12,7 @@ import { StepTable } from './StepTable';
 import { YearPattern } from './YearPattern';
 import { YearReadings } from './YearReadings';
 
-/** From this width the wheel is about as tall as a step table and its detail together. */
+/** From this width the wheel is about as tall as the table and its detail together. */
 const DETAIL_COLUMN_MIN_WIDTH = 1240;
 
 const DETAILS_BY_TAB = { qi: QiStepDetail, movement: MovementStepDetail, pattern: OverviewDetail };
@@ -58,7 +58,7 @@ export function YearView({ result, options, query, onChangeDate, onShowDerivatio
       </Card>
     </>
   );
-  const isDetailInColumn = windowWidth >= DETAIL_COLUMN_MIN_WIDTH && tab !== 'pattern';
+  const isDetailInColumn = windowWidth >= DETAIL_COLUMN_MIN_WIDTH;
   const columnStyle = [styles.stack, hasColumns && styles.column];
 
   return (
