@@ -1,4 +1,4 @@
-import appConfig from '../app.json';
+import appPackage from '../package.json';
 
 /** Stands in for react-native-device-info, which returns "unknown" in a browser. */
-export const appVersion = appConfig.expo.version;
+export const appVersion = appPackage.version;

@@ -12,6 +12,7 @@ import { cancelEmulatedClicks } from './cancelEmulatedClicks';
 import { createClassicsLibrary } from './classicsLibrary';
 import { emulateBackButton } from './emulateBackButton';
 import { files } from './files';
+import { hideModalFocusRing } from './hideModalFocusRing';
 import { linking } from './linking';
 import { loadAssetBytes } from './loadAssetBytes';
 import { location } from './location';
@@ -37,5 +38,6 @@ const services = {
 
 cancelEmulatedClicks();
 emulateBackButton();
+hideModalFocusRing();
 installWheelZoom(services.viewportController);
 registerRootComponent(createRootComponent({ services, linking }));

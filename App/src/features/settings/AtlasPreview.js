@@ -10,7 +10,6 @@ import { createStyles, POINT_COLORS, VIEWPORT_COLORS } from '../../theme';
 import { ForearmDrawing } from './ForearmDrawing';
 
 const ASPECT_RATIO = 2;
-const MAX_HEIGHT = 320;
 /** The visible part of the drawing, in its centimetres. */
 const VIEW_CM = { left: -33, width: 55 };
 const LABEL_WIDTH = 120;
@@ -106,12 +105,7 @@ export function AtlasPreview() {
 }
 
 const useStyles = createStyles(({ spacing, radii }) => ({
-  preview: {
-    width: '100%',
-    maxHeight: MAX_HEIGHT,
-    aspectRatio: ASPECT_RATIO,
-    backgroundColor: VIEWPORT_COLORS.backgroundEdge,
-  },
+  preview: { aspectRatio: ASPECT_RATIO, backgroundColor: VIEWPORT_COLORS.backgroundEdge },
   content: { position: 'absolute' },
   labelAnchor: {
     position: 'absolute',
