@@ -19,7 +19,10 @@ export const LIMB_LINES = {
   bicepsLateralBorder: { scale: 'upperArm', through: ['LU5', 'bicepsLateralBorder'] },
   upperArmLateral: { scale: 'upperArm', through: ['LI11', 'LI15'] },
   upperArmMedial: { scale: 'upperArm', through: ['HT3', 'HT1'], rulerLengthCun: 8 },
-  upperArmPosterior: { scale: 'upperArmPosterior', through: ['olecranon', 'acromialAngle'] },
+  upperArmPosterior: {
+    scale: 'upperArmPosterior',
+    through: ['olecranon', 'olecranonFossa', 'acromialAngle'],
+  },
 
   forearmPalmarRadial: { scale: 'forearm', through: ['LU9', 'LU5'] },
   forearmPalmarMidline: { scale: 'forearm', through: ['PC7', 'PC3'] },

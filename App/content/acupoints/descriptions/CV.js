@@ -183,7 +183,7 @@ export const CV_DESCRIPTIONS = {
   CV23: {
     nameEn: 'Ridge Spring',
     location: {
-      en: 'Midline of the throat, above the thyroid cartilage, in the dip just over the hyoid bone.',
+      en: 'Midline of the throat, above the thyroid cartilage, in the dip just above the hyoid bone.',
       zh: '颈前正中。由喉结向上，取舌骨上方的凹陷。',
     },
   },

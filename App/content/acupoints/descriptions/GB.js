@@ -16,7 +16,7 @@ export const GB_DESCRIPTIONS = {
   GB3: {
     nameEn: 'Above the Joint',
     location: {
-      en: 'Temple, straight above ST7, in the dip over the middle of the zygomatic arch.',
+      en: 'Temple, straight above ST7, in the dip just above the middle of the zygomatic arch.',
       zh: '颞部。由下关垂直向上，取颧弓中点上方的凹陷。',
     },
   },
@@ -61,6 +61,7 @@ export const GB_DESCRIPTIONS = {
       en: 'Side of the head, straight above the back edge of the root of the ear, 2 cun inside the hairline.',
       zh: '头侧。由耳根的后缘垂直向上，进入发际2寸。',
     },
+    note: { en: 'It lies 0.5 cun behind GB8.', zh: '在率谷后0.5寸。' },
   },
   GB10: {
     nameEn: 'Floating White',
@@ -208,7 +209,7 @@ export const GB_DESCRIPTIONS = {
     nameEn: 'Squatting Bone Hole',
     location: {
       en: 'Hip, halfway from the anterior superior iliac spine to the most prominent part of the greater trochanter.',
-      zh: '髋部。取髂前上棘到股骨大转子最突出处的一半。',
+      zh: '髋部。取髂前上棘到股骨大转子最突出处的一半处。',
     },
   },
   GB30: {

@@ -21,7 +21,7 @@ export const GV_DESCRIPTIONS = {
       en: 'Midline of the lower back, in the dip just under the spinous process of L4.',
       zh: '腰部正中。摸到第4腰椎棘突，取其下方的凹陷。',
     },
-    cautions: ['pregnancyRegion'],
+    cautions: ['pregnancyRegion', 'spinalCord'],
   },
   GV4: {
     nameEn: 'Life Gate',
@@ -151,8 +151,12 @@ export const GV_DESCRIPTIONS = {
   GV20: {
     nameEn: 'Hundred Meetings',
     location: {
-      en: 'Crown of the head, on the midline 5 cun behind the anterior hairline, about midway between the apexes of the ears.',
-      zh: '头顶正中。从前发际向后量5寸，约当两耳尖的中间。',
+      en: 'Crown of the head, on the midline 5 cun behind the anterior hairline.',
+      zh: '头顶正中。从前发际向后量5寸。',
+    },
+    note: {
+      en: 'Shown by the cun measurement. It is also commonly found midway between the apexes of the ears, folded forward, which on this head gives a spot further forward.',
+      zh: '图示按骨度分寸量取。也常折耳，取两耳尖连线的中点；在本模型上，该法所得位置偏前。',
     },
   },
   GV21: {

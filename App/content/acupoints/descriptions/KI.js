@@ -54,6 +54,7 @@ export const KI_DESCRIPTIONS = {
       en: 'Inner lower leg, 2 cun above the tip of the medial malleolus, behind the medial border of the tibia and in front of KI7.',
       zh: '小腿内侧。从内踝尖向上量2寸，在胫骨内侧缘之后、复溜之前。',
     },
+    note: { en: 'It lies 0.5 cun in front of KI7.', zh: '在复溜前0.5寸。' },
   },
   KI9: {
     nameEn: 'Guest House',
@@ -151,7 +152,7 @@ export const KI_DESCRIPTIONS = {
       en: 'Upper abdomen, 0.5 cun from the midline and 5 cun above the height of the umbilicus.',
       zh: '上腹部。从脐心向上量5寸，再向外量0.5寸。',
     },
-    cautions: ['pregnancyRegion'],
+    cautions: ['pregnancyRegion', 'liverSpleen'],
   },
   KI21: {
     nameEn: 'Dark Gate',
@@ -183,7 +184,7 @@ export const KI_DESCRIPTIONS = {
       en: 'Chest, 2 cun from the midline along the third intercostal space.',
       zh: '胸部。沿第3肋间隙，从前正中线向外量2寸。',
     },
-    cautions: ['lung'],
+    cautions: ['lung', 'heart'],
   },
   KI25: {
     nameEn: 'Spirit Storehouse',

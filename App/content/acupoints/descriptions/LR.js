@@ -51,8 +51,8 @@ export const LR_DESCRIPTIONS = {
   LR8: {
     nameEn: 'Spring at the Bend',
     location: {
-      en: 'Inner end of the popliteal crease, in the hollow on the medial side of the semitendinosus tendon.',
-      zh: '膝内侧。屈膝，在腘横纹的内侧尽头，取半腱肌腱内侧的凹陷。',
+      en: 'Inner end of the popliteal crease, in the hollow on the medial side of the semitendinosus and semimembranosus tendons.',
+      zh: '膝内侧。屈膝，在腘横纹的内侧尽头，取半腱肌腱和半膜肌腱内侧的凹陷。',
     },
   },
   LR9: {
@@ -63,7 +63,7 @@ export const LR_DESCRIPTIONS = {
     },
   },
   LR10: {
-    nameEn: 'Foot Five Li',
+    nameEn: 'Leg Five Li',
     location: {
       en: 'Top of the inner thigh, 3 cun below ST30.',
       zh: '大腿内侧上部。从气冲向下量3寸。',
@@ -84,7 +84,7 @@ export const LR_DESCRIPTIONS = {
       en: 'Groin, 2.5 cun from the midline, at the height of the upper edge of the pubic symphysis.',
       zh: '腹股沟。与耻骨联合上缘同高，距前正中线2.5寸。',
     },
-    cautions: ['artery'],
+    cautions: ['pregnancyRegion', 'artery'],
   },
   LR13: {
     nameEn: 'Camphorwood Gate',

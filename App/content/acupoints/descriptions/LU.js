@@ -5,6 +5,7 @@ export const LU_DESCRIPTIONS = {
       en: 'Upper outer chest, 6 cun from the midline at the height of the first intercostal space, just lateral to the infraclavicular fossa.',
       zh: '胸前外上方。与第1肋间隙同高，距前正中线6寸，紧靠锁骨下窝的外侧。',
     },
+    note: { en: 'It lies 1 cun below LU2.', zh: '在云门下1寸。' },
     cautions: ['lung'],
   },
   LU2: {

@@ -5,7 +5,7 @@ export const PC_DESCRIPTIONS = {
       en: 'Chest, 5 cun from the midline along the fourth intercostal space.',
       zh: '胸部。沿第4肋间隙，从前正中线向外量5寸。',
     },
-    cautions: ['lung'],
+    cautions: ['lung', 'heart'],
   },
   PC2: {
     nameEn: 'Celestial Spring',

@@ -272,8 +272,8 @@ export const ST_DESCRIPTIONS = {
   ST36: {
     nameEn: 'Leg Three Li',
     location: {
-      en: 'Front of the lower leg, on tibialis anterior, 3 cun below ST35 toward ST41.',
-      zh: '小腿前面。由犊鼻朝解溪方向量3寸，正当胫骨前肌上。',
+      en: 'Front of the lower leg, on tibialis anterior, 3 cun below ST35 toward ST41, about a finger’s breadth lateral to the anterior border of the tibia.',
+      zh: '小腿前面。由犊鼻朝解溪方向量3寸，正当胫骨前肌上，距胫骨前缘约一横指。',
     },
     note: {
       en: 'WHO assigns this point to the front of the lower leg and GB/T to its outer side. The position is the same.',
@@ -283,8 +283,8 @@ export const ST_DESCRIPTIONS = {
   ST37: {
     nameEn: 'Upper Great Hollow',
     location: {
-      en: 'Front of the lower leg, on tibialis anterior, 6 cun below ST35 toward ST41.',
-      zh: '小腿前面。由犊鼻朝解溪方向量6寸，正当胫骨前肌上。',
+      en: 'Front of the lower leg, on tibialis anterior, 6 cun below ST35 toward ST41, about a finger’s breadth lateral to the anterior border of the tibia.',
+      zh: '小腿前面。由犊鼻朝解溪方向量6寸，正当胫骨前肌上，距胫骨前缘约一横指。',
     },
     note: {
       en: 'WHO assigns this point to the front of the lower leg and GB/T to its outer side. The position is the same.',
@@ -294,8 +294,8 @@ export const ST_DESCRIPTIONS = {
   ST38: {
     nameEn: 'Ribbon Opening',
     location: {
-      en: 'Front of the lower leg, on tibialis anterior, 8 cun below ST35 toward ST41.',
-      zh: '小腿前面。由犊鼻朝解溪方向量8寸，正当胫骨前肌上。',
+      en: 'Front of the lower leg, on tibialis anterior, 8 cun below ST35 toward ST41, about a finger’s breadth lateral to the anterior border of the tibia.',
+      zh: '小腿前面。由犊鼻朝解溪方向量8寸，正当胫骨前肌上，距胫骨前缘约一横指。',
     },
     note: {
       en: 'WHO assigns this point to the front of the lower leg and GB/T to its outer side. The position is the same.',
@@ -305,8 +305,8 @@ export const ST_DESCRIPTIONS = {
   ST39: {
     nameEn: 'Lower Great Hollow',
     location: {
-      en: 'Front of the lower leg, on tibialis anterior, 9 cun below ST35 toward ST41.',
-      zh: '小腿前面。由犊鼻朝解溪方向量9寸，正当胫骨前肌上。',
+      en: 'Front of the lower leg, on tibialis anterior, 9 cun below ST35 toward ST41, about a finger’s breadth lateral to the anterior border of the tibia.',
+      zh: '小腿前面。由犊鼻朝解溪方向量9寸，正当胫骨前肌上，距胫骨前缘约一横指。',
     },
     note: {
       en: 'WHO assigns this point to the front of the lower leg and GB/T to its outer side. The position is the same.',

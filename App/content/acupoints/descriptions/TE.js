@@ -150,6 +150,7 @@ export const TE_DESCRIPTIONS = {
       en: 'In front of the supratragic notch and behind the condyle of the mandible, in the hollow that opens with the mouth.',
       zh: '耳前。微张口，取屏上切迹之前、下颌骨髁突之后的凹陷。',
     },
+    cautions: ['artery'],
   },
   TE22: {
     nameEn: 'Ear Harmony Bone Hole',

@@ -1,6 +1,6 @@
 export const ARM_LANDMARKS = {
   anteriorAxillaryFold: { vertexIndex: 42765, en: 'Anterior axillary fold', zh: '腋前纹头' },
-  posteriorAxillaryFold: { vertexIndex: 10510, en: 'Posterior axillary fold', zh: '腋后纹头' },
+  posteriorAxillaryFold: { vertexIndex: 10448, en: 'Posterior axillary fold', zh: '腋后纹头' },
   bicepsBelly: {
     vertexIndex: 47393,
     en: 'Between the heads of the biceps brachii',
@@ -28,7 +28,7 @@ export const ARM_LANDMARKS = {
     zh: '肘横纹外侧端',
   },
   medialHumeralEpicondyle: {
-    vertexIndex: 22923,
+    vertexIndex: 46522,
     en: 'Medial epicondyle of the humerus',
     zh: '肱骨内上髁',
   },
@@ -37,7 +37,8 @@ export const ARM_LANDMARKS = {
     en: 'Lateral epicondyle of the humerus',
     zh: '肱骨外上髁',
   },
-  olecranon: { vertexIndex: 10042, en: 'Prominence of the olecranon', zh: '肘尖' },
+  olecranon: { vertexIndex: 10046, en: 'Prominence of the olecranon', zh: '肘尖' },
+  olecranonFossa: { vertexIndex: 10008, en: 'Olecranon fossa', zh: '鹰嘴窝' },
   proximalInterosseousSpace: {
     vertexIndex: 23002,
     en: 'Between the radius and ulna',

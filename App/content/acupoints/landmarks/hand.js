@@ -1,6 +1,6 @@
 export const HAND_LANDMARKS = {
   metacarpal1Midpoint: {
-    vertexIndex: 9884,
+    vertexIndex: 47092,
     en: 'Midpoint of the 1st metacarpal',
     zh: '第1掌骨中点',
   },

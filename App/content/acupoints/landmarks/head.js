@@ -7,7 +7,7 @@ export const HEAD_LANDMARKS = {
     en: 'Corner of the anterior hairline',
     zh: '额角发际',
   },
-  templeHairline: { vertexIndex: 24819, en: 'Temple hairline', zh: '鬓角发际' },
+  templeHairline: { vertexIndex: 7035, en: 'Temple hairline', zh: '鬓角发际' },
   templeHairlineInferiorEnd: {
     vertexIndex: 7572,
     en: 'Lower end of the temple hairline',
@@ -40,7 +40,7 @@ export const HEAD_LANDMARKS = {
   },
   posteriorHairline: { vertexIndex: 853, en: 'Posterior hairline', zh: '后发际正中' },
   templeHairlineCurve: {
-    vertexIndex: 50511,
+    vertexIndex: 50163,
     en: 'Curve of the temple hairline',
     zh: '鬓发弧形连线',
   },
@@ -48,8 +48,8 @@ export const HEAD_LANDMARKS = {
   postauricularCurve: { vertexIndex: 41781, en: 'Curve behind the auricle', zh: '耳后弧形连线' },
   eyebrowMedialEnd: { vertexIndex: 6983, en: 'Medial end of the eyebrow', zh: '眉头' },
   frontalNotch: { vertexIndex: 6984, en: 'Frontal notch', zh: '额切迹' },
-  eyebrow: { vertexIndex: 40531, en: 'Eyebrow above the pupil', zh: '瞳孔直上的眉毛' },
-  eyebrowArch: { vertexIndex: 40542, en: 'Arch of the eyebrow', zh: '眉峰' },
+  eyebrow: { vertexIndex: 20146, en: 'Eyebrow above the pupil', zh: '瞳孔直上的眉毛' },
+  eyebrowArch: { vertexIndex: 6998, en: 'Arch of the eyebrow', zh: '眉峰' },
   eyebrowLateralEnd: { vertexIndex: 40575, en: 'Lateral end of the eyebrow', zh: '眉梢' },
   pupilLine: { vertexIndex: 42047, en: 'Vertical line through the pupil', zh: '瞳孔垂线' },
   innerCanthus: { vertexIndex: 24532, en: 'Inner canthus', zh: '目内眦' },
@@ -57,7 +57,7 @@ export const HEAD_LANDMARKS = {
   infraorbitalMargin: { vertexIndex: 6862, en: 'Infraorbital margin', zh: '眶下缘' },
   infraorbitalForamen: { vertexIndex: 49889, en: 'Infraorbital foramen', zh: '眶下孔' },
   zygomaticBoneInferiorBorder: {
-    vertexIndex: 11681,
+    vertexIndex: 50399,
     en: 'Inferior border of the zygomatic bone',
     zh: '颧骨下缘',
   },

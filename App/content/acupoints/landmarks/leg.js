@@ -1,7 +1,7 @@
 export const LEG_LANDMARKS = {
   glutealFold: { vertexIndex: 48820, en: 'Midpoint of the gluteal fold', zh: '臀沟中点' },
   adductorCanal: {
-    vertexIndex: 26669,
+    vertexIndex: 53451,
     en: 'Between the sartorius and adductor longus',
     zh: '缝匠肌与长收肌之间',
   },
@@ -10,15 +10,15 @@ export const LEG_LANDMARKS = {
     en: 'Between the gracilis and sartorius',
     zh: '股薄肌与缝匠肌之间',
   },
-  vastusMedialis: { vertexIndex: 11196, en: 'Bulge of the vastus medialis', zh: '股内侧肌隆起处' },
+  vastusMedialis: { vertexIndex: 49016, en: 'Bulge of the vastus medialis', zh: '股内侧肌隆起处' },
   iliotibialBandPosteriorBorder: {
-    vertexIndex: 48935,
+    vertexIndex: 11134,
     en: 'Posterior border of the iliotibial band',
     zh: '髂胫束后缘',
   },
   patellaBase: { vertexIndex: 11231, en: 'Base of the patella', zh: '髌底' },
   patellaBaseLateralEnd: {
-    vertexIndex: 11223,
+    vertexIndex: 49075,
     en: 'Lateral end of the base of the patella',
     zh: '髌底外侧端',
   },

@@ -3,7 +3,7 @@ export const TRUNK_LANDMARKS = {
   umbilicus: { vertexIndex: 4121, en: 'Centre of the umbilicus', zh: '脐中' },
   axillaryFossaCentre: { vertexIndex: 43213, en: 'Centre of the axillary fossa', zh: '腋窝中央' },
   midaxillaryLine: { vertexIndex: 8111, en: 'Midaxillary line', zh: '腋中线' },
-  rib11FreeEnd: { vertexIndex: 48020, en: 'Free end of the 11th rib', zh: '第11肋游离端' },
+  rib11FreeEnd: { vertexIndex: 23756, en: 'Free end of the 11th rib', zh: '第11肋游离端' },
   rib12FreeEnd: { vertexIndex: 48032, en: 'Free end of the 12th rib', zh: '第12肋游离端' },
   anteriorSuperiorIliacSpine: {
     vertexIndex: 24062,
@@ -35,7 +35,7 @@ export const TRUNK_LANDMARKS = {
   },
   scapulaInferiorAngle: { vertexIndex: 21251, en: 'Inferior angle of the scapula', zh: '肩胛下角' },
   scapularSpineMidpoint: {
-    vertexIndex: 8243,
+    vertexIndex: 43052,
     en: 'Midpoint of the scapular spine',
     zh: '肩胛冈中点',
   },

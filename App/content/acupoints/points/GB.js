@@ -567,7 +567,7 @@ export const GB_POINTS = [
       type: 'adjacent',
       landmark: 'metatarsal4And5BaseJunction',
       aspect: 'superior',
-      offsetMm: { anterior: 13, lateral: 4 },
+      offsetMm: { anterior: 9, lateral: 4 },
     },
   },
   {
@@ -579,7 +579,7 @@ export const GB_POINTS = [
       type: 'adjacent',
       landmark: 'mtpJoint4',
       aspect: 'superior',
-      offsetMm: { posterior: 11, lateral: 6 },
+      offsetMm: { posterior: 16, lateral: 6 },
     },
   },
   {

@@ -32,7 +32,7 @@ export const HT_POINTS = [
       type: 'adjacent',
       landmark: 'medialHumeralEpicondyle',
       aspect: 'ulnar',
-      offsetMm: { anterior: 26, proximal: 4 },
+      offsetMm: { anterior: 14, proximal: 2 },
     },
   },
   {

@@ -205,7 +205,7 @@ export const LI_POINTS = [
       type: 'adjacent',
       landmark: 'clavicleAcromialEnd',
       aspect: 'superior',
-      offsetMm: { posterior: 18, medial: 3 },
+      offsetMm: { posterior: 18, medial: 10 },
     },
   },
   {

@@ -405,7 +405,7 @@ export const ST_POINTS = [
       type: 'adjacent',
       landmark: 'patellaApex',
       aspect: 'anterior',
-      offsetMm: { lateral: 21, inferior: 3 },
+      offsetMm: { lateral: 24, inferior: 4 },
     },
   },
   {
@@ -519,7 +519,7 @@ export const ST_POINTS = [
       type: 'adjacent',
       landmark: 'mtpJoint2',
       aspect: 'superior',
-      offsetMm: { posterior: 12, lateral: 8 },
+      offsetMm: { posterior: 16, lateral: 8 },
     },
   },
   {
