@@ -124,10 +124,15 @@ describe.each(MERIDIANS)('$id', ({ id, pointCodes }) => {
 test.each([
   ['BL', ['BL10', 'BL11', 'BL30', 'BL39', 'BL40', 'BL55']],
   ['BL', ['BL10', 'BL41', 'BL54', 'BL40']],
-  ['ST', ['ST5', 'ST6', 'ST7', 'ST8']],
+  ['ST', ['ST5', 'ST6', 'ST7', 'GB3', 'ST8']],
   ['ST', ['ST5', 'ST9', 'ST45']],
   ['KI', ['KI8', 'SP6', 'KI9']],
   ['LR', ['LR4', 'SP6', 'LR5']],
+  ['LR', ['LR12', 'SP12', 'SP13', 'CV2', 'CV3', 'CV4', 'LR13']],
+  ['LI', ['LI16', 'ST12', 'LI17']],
+  ['SI', ['SI15', 'GV14', 'SI16']],
+  ['TE', ['TE14', 'SI12', 'TE15']],
+  ['GB', ['GB21', 'ST12', 'GB22']],
   ['chong', ['KI15', 'KI16']],
 ])('one path of %s runs through %j', (meridianId, codes) => {
   expect(getPaths(meridianId).filter((path) => passesInOrder(path, codes))).toHaveLength(1);

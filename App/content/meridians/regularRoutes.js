@@ -17,12 +17,16 @@ export const REGULAR_ROUTES = {
         placeNear('anteriorAxillaryFold', 'anterior', { lateral: 34, superior: 38 }),
         ...listPoints('LU', 3, 11),
       ],
+      corners: ['LU2'],
     },
   ],
   LI: [
     {
       through: [
-        ...listPoints('LI', 1, 18),
+        ...listPoints('LI', 1, 16),
+        'ST12',
+        'LI17',
+        'LI18',
         // Over the jaw and past the angle of the mouth, then across the philtrum.
         placeNear('ST5', 'lateral', { anterior: 16 }),
         placeNear('ST4', 'anterior', { lateral: 1, superior: 9 }),
@@ -34,10 +38,10 @@ export const REGULAR_ROUTES = {
     },
   ],
   ST: [
-    { through: listPoints('ST', 1, 8) },
+    { through: [...listPoints('ST', 1, 7), 'GB3', 'ST8'] },
     {
       through: ['ST5', ...listPoints('ST', 9, 45)],
-      corners: ['ST11', 'ST12', 'ST30', 'ST39', 'ST40'],
+      corners: ['ST11', 'ST12', 'ST30', 'ST31', 'ST39', 'ST40'],
     },
   ],
   SP: [
@@ -69,9 +73,16 @@ export const REGULAR_ROUTES = {
           direction: 'above',
           offsetCun: 3,
         },
-        ...listPoints('SI', 7, 19),
+        ...listPoints('SI', 7, 15),
+        'GV14',
+        'SI16',
+        'SI17',
+        // Clear of ST6, which is not a crossing point.
+        placeBetween('ST6', 'ST7', 0.2),
+        'SI18',
+        'SI19',
       ],
-      corners: ['SI10', 'SI11', 'SI12', 'SI13', 'SI18'],
+      corners: ['SI10', 'SI11', 'SI12', 'SI13', 'GV14', 'SI18'],
     },
   ],
   BL: [
@@ -97,7 +108,11 @@ export const REGULAR_ROUTES = {
         'KI2',
         // Under the medial malleolus into the loop around the heel.
         placeBetween('medialMalleolus', 'KI6', 0.55),
-        ...listPoints('KI', 3, 8),
+        ...listPoints('KI', 3, 6),
+        // Behind the malleolus again.
+        placeBetween('medialMalleolus', 'KI3', 0.35),
+        'KI7',
+        'KI8',
         'SP6',
         'KI9',
         'KI10',
@@ -106,7 +121,7 @@ export const REGULAR_ROUTES = {
         placeNear('LR10', 'anterior', { medial: 18 }),
         ...listPoints('KI', 11, 27),
       ],
-      corners: ['KI7', 'KI8'],
+      corners: ['KI6', 'KI7', 'KI8'],
     },
   ],
   PC: [
@@ -128,7 +143,9 @@ export const REGULAR_ROUTES = {
         'TE1',
         // Along the back of the ring finger.
         placeNear('TE1', 'posterior', { proximal: 40, radial: 6 }),
-        ...listPoints('TE', 2, 23),
+        ...listPoints('TE', 2, 14),
+        'SI12',
+        ...listPoints('TE', 15, 23),
       ],
       corners: ['TE6', 'TE7', 'TE21'],
     },
@@ -136,16 +153,24 @@ export const REGULAR_ROUTES = {
   GB: [
     {
       through: [
-        ...listPoints('GB', 1, 12),
+        ...listPoints('GB', 1, 3),
+        // Up the temple in front of GB5.
+        placeNear('GB5', 'lateral', { anterior: 10 }),
+        ...listPoints('GB', 4, 12),
         // Back to the forehead in an arc outside GB8 to GB11.
         placeBetween('GB11', 'GB19', 0.3),
         placeNear('GB10', 'lateral', { posterior: 15, superior: 8 }),
         placeBetween('GB9', 'GB18', 0.35),
         ...listPoints('GB', 13, 21),
-        // In front of the shoulder.
-        placeNear('LU1', 'anterior', { lateral: 24 }),
+        'ST12',
+        // Between the LU and SP lines to the front of the axilla.
+        placeBetween('LU1', 'SP20', 0.45),
         placeNear('anteriorAxillaryFold', 'anterior', { medial: 10 }),
-        ...listPoints('GB', 22, 44),
+        'GB22',
+        'GB23',
+        // Clear of SP17.
+        placeBetween('SP17', 'SP21', 0.45),
+        ...listPoints('GB', 24, 44),
       ],
       corners: [
         'GB2',
@@ -153,6 +178,7 @@ export const REGULAR_ROUTES = {
         'GB7',
         'GB12',
         'GB14',
+        'GB21',
         'GB22',
         'GB24',
         'GB25',
@@ -170,8 +196,18 @@ export const REGULAR_ROUTES = {
         'LR5',
         'LR6',
         SP_LR_CROSSING,
-        ...listPoints('LR', 7, 14),
+        ...listPoints('LR', 7, 12),
+        'SP12',
+        'SP13',
+        // Back towards the genitals, then up the lower abdomen.
+        ...listPoints('CV', 2, 4),
+        // Clear of ST27 and SP15, which are not crossing points.
+        placeBetween('ST26', 'ST27', 0.6),
+        placeBetween('SP14', 'SP15', 0.7),
+        'LR13',
+        'LR14',
       ],
+      corners: ['LR12', 'SP12', 'SP13', 'CV2', 'CV4', 'LR13'],
     },
   ],
 };
