@@ -277,6 +277,7 @@ export const BL_DESCRIPTIONS = {
       en: 'Top of the back of the thigh, halfway along the gluteal fold.',
       zh: '大腿后面上端。沿臀下横纹取其正中。',
     },
+    cautions: ['nerve'],
   },
   BL37: {
     nameEn: 'Gate of Abundance',
@@ -284,6 +285,7 @@ export const BL_DESCRIPTIONS = {
       en: 'Back of the thigh, 6 cun below the gluteal fold, in the groove that separates biceps femoris from semitendinosus.',
       zh: '大腿后面。从臀下横纹向下量6寸，取股二头肌与半腱肌的间隙。',
     },
+    cautions: ['nerve'],
   },
   BL38: {
     nameEn: 'Superficial Cleft',
@@ -305,7 +307,7 @@ export const BL_DESCRIPTIONS = {
       en: 'Back of the knee, halfway along the popliteal crease.',
       zh: '膝后。沿腘横纹取其正中。',
     },
-    cautions: ['artery'],
+    cautions: ['artery', 'nerve'],
   },
   BL41: {
     nameEn: 'Attached Branch',
@@ -417,6 +419,7 @@ export const BL_DESCRIPTIONS = {
       en: 'Buttock, 3 cun from the midline, at the height of the fourth posterior sacral foramen.',
       zh: '臀部。与第4骶后孔同高，距后正中线3寸。',
     },
+    cautions: ['nerve'],
   },
   BL55: {
     nameEn: 'Yang Union',

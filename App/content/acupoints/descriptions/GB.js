@@ -222,6 +222,7 @@ export const GB_DESCRIPTIONS = {
       en: 'WHO also records an alternative location: one third of the way from the greater trochanter to the anterior superior iliac spine.',
       zh: 'WHO 标准另列一种定位：股骨大转子到髂前上棘的1/3处。',
     },
+    cautions: ['nerve'],
   },
   GB31: {
     nameEn: 'Wind Market',
@@ -254,6 +255,7 @@ export const GB_DESCRIPTIONS = {
       en: 'Outer side below the knee, in the hollow just in front of and below the head of the fibula.',
       zh: '膝下外侧。摸到腓骨头，取其前下的凹陷。',
     },
+    cautions: ['nerve'],
   },
   GB35: {
     nameEn: 'Yang Intersection',

@@ -5,7 +5,7 @@ export const HT_DESCRIPTIONS = {
       en: 'Deepest part of the axilla, over the pulse of the axillary artery.',
       zh: '腋窝。取腋窝正中最深处，可触及腋动脉。',
     },
-    cautions: ['lung', 'artery'],
+    cautions: ['lung', 'artery', 'nerve'],
   },
   HT2: {
     nameEn: 'Green Spirit',

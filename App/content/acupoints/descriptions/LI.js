@@ -90,7 +90,7 @@ export const LI_DESCRIPTIONS = {
       en: 'Outer upper arm, 3 cun above the cubital crease, going from LI11 toward LI15.',
       zh: '上臂外侧。由曲池朝肩髃方向，从肘横纹向上量3寸。',
     },
-    cautions: ['artery'],
+    cautions: ['artery', 'nerve'],
   },
   LI14: {
     nameEn: 'Upper Arm',

@@ -20,7 +20,7 @@ export const PC_DESCRIPTIONS = {
       en: 'Front of the elbow, where the cubital crease dips on the ulnar side of the biceps tendon.',
       zh: '肘前。沿肘横纹摸到肱二头肌腱，取其尺侧的凹陷。',
     },
-    cautions: ['artery'],
+    cautions: ['artery', 'nerve'],
   },
   PC4: {
     nameEn: 'Cleft Gate',
@@ -28,6 +28,7 @@ export const PC_DESCRIPTIONS = {
       en: 'Front of the forearm, 5 cun above the wrist crease, in the gap that separates the palmaris longus and flexor carpi radialis tendons.',
       zh: '前臂掌面。从腕掌侧横纹向上量5寸，取掌长肌腱与桡侧腕屈肌腱的间隙。',
     },
+    cautions: ['nerve'],
   },
   PC5: {
     nameEn: 'Intermediary Courier',
@@ -35,6 +36,7 @@ export const PC_DESCRIPTIONS = {
       en: 'Front of the forearm, 3 cun above the wrist crease, in the gap that separates the palmaris longus and flexor carpi radialis tendons.',
       zh: '前臂掌面。从腕掌侧横纹向上量3寸，取掌长肌腱与桡侧腕屈肌腱的间隙。',
     },
+    cautions: ['nerve'],
   },
   PC6: {
     nameEn: 'Inner Pass',
@@ -42,6 +44,7 @@ export const PC_DESCRIPTIONS = {
       en: 'Front of the forearm, 2 cun above the wrist crease, in the gap that separates the palmaris longus and flexor carpi radialis tendons.',
       zh: '前臂掌面。从腕掌侧横纹向上量2寸，取掌长肌腱与桡侧腕屈肌腱的间隙。',
     },
+    cautions: ['nerve'],
   },
   PC7: {
     nameEn: 'Great Mound',
@@ -49,6 +52,7 @@ export const PC_DESCRIPTIONS = {
       en: 'Middle of the palmar wrist crease, in the gap that separates the palmaris longus and flexor carpi radialis tendons.',
       zh: '腕掌侧横纹的中部。取掌长肌腱与桡侧腕屈肌腱的间隙。',
     },
+    cautions: ['nerve'],
   },
   PC8: {
     nameEn: 'Palace of Toil',

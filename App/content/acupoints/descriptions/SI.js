@@ -54,6 +54,7 @@ export const SI_DESCRIPTIONS = {
       en: 'Back of the inner elbow, in the groove that separates the olecranon from the medial epicondyle of the humerus.',
       zh: '肘后内侧。取尺骨鹰嘴与肱骨内上髁所夹的沟。',
     },
+    cautions: ['nerve'],
   },
   SI9: {
     nameEn: 'True Shoulder',

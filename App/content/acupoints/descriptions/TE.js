@@ -122,6 +122,7 @@ export const TE_DESCRIPTIONS = {
       en: 'Behind the ear lobe, in the hollow in front of the tip of the mastoid process.',
       zh: '耳垂之后。取乳突尖前面的凹陷。',
     },
+    cautions: ['nerve'],
   },
   TE18: {
     nameEn: 'Spasm Vessel',
