@@ -59,7 +59,7 @@ function writeIndications(linksByPoint) {
     return { code, links, bookCounts: countBooksByIndication(links) };
   });
   const searchRecords = INDICATIONS.map(({ id, nameZh, spellings, synonyms = [] }) => ({
-    keywords: [...synonyms, toTraditional(nameZh)],
+    keywords: [...new Set([...synonyms, ...[nameZh, ...synonyms].map(toTraditional)])],
     spellingPattern: spellings.join('|').replaceAll('~', ''),
     points: pointCounts
       .filter(({ bookCounts }) => bookCounts.has(id))

@@ -57,7 +57,7 @@ test('every abridged text still shows the name of its point', () => {
 });
 
 test('no excerpt contains markup or a placeholder code', () => {
-  const markupPattern = /[A-Za-z0-9¶#*<>&/◎【】⿰\uAC00-\uD7AF]|图版/;
+  const markupPattern = /[A-Za-z0-9¶#*<>&/◎【】⿰\uAC00-\uD7AF]|图版|香港/;
 
   expect(getAllExcerpts('original').filter((e) => markupPattern.test(restoreText(e)))).toEqual([]);
 });

@@ -35,6 +35,11 @@ function markLostCharacters(source) {
   return source.replace(/(?<![穴）\u3000])\u3000+/g, (spaces) => '□'.repeat(spaces.length));
 }
 
+/** The transcription of daquan has the modern 香港腳 (athlete's foot) for every 腳氣. */
+function prepareDaquan(source) {
+  return markLostCharacters(source).replaceAll('香港腳', '腳氣');
+}
+
 function readZisheng() {
   const guideVolumes = readMarkdown('zisheng-punctuated');
   return readFiles('zisheng-siku').flatMap((bytes, index) =>
@@ -49,7 +54,7 @@ const CHAPTER_READERS = {
   jiayi: () => readMarkdown('jiayi').flat(),
   juying: () => readMarkdown('juying', { volumes: [1, 1, 2, 3, 4, 4] }).flat(),
   wendui: () => readMarkdown('wendui').flat(),
-  daquan: () => readMarkdown('daquan', { prepareSource: markLostCharacters }).flat(),
+  daquan: () => readMarkdown('daquan', { prepareSource: prepareDaquan }).flat(),
   zisheng: readZisheng,
   'zisheng-punctuated': () =>
     readMarkdown('zisheng-punctuated', { prepareSource: markLostCharacters }).flat(),

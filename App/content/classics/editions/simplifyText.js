@@ -3,8 +3,11 @@ import { VARIANTS_BY_STANDARD_FORM } from './variants.js';
 
 const convertWithOpenCc = OpenCC.Converter({ from: 't', to: 'cn' });
 
-// OpenCC would turn the tone 徵 into 征.
-const simplifiedForms = new Map([['徵', '徵']]);
+// OpenCC would turn the tone 徵 into 征, and the abdominal mass 癥 into 症.
+const simplifiedForms = new Map([
+  ['徵', '徵'],
+  ['癥', '癥'],
+]);
 for (const [standardForm, variants] of Object.entries(VARIANTS_BY_STANDARD_FORM)) {
   for (const variant of variants) simplifiedForms.set(variant, standardForm);
 }

@@ -9,6 +9,10 @@ test('keeps the tone 徵', () => {
   expect(simplifyText('太徵')).toBe('太徵');
 });
 
+test('keeps 癥, which is not 症', () => {
+  expect(simplifyText('癥瘕')).toBe('癥瘕');
+});
+
 test('keeps a character whose simplified form is outside the Basic Multilingual Plane', () => {
   expect(simplifyText('齘')).toBe('齘');
 });

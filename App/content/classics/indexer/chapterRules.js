@@ -47,10 +47,39 @@ const TRANSPORT_POINT_USES = matchPattern(
   /(?<clause>心下满|身热|体重节痛|喘[嗽咳]寒热|逆气而泄)，? ?当?刺 ?(?<names>〇+)[，。]?(?:（·*）)?/dg,
 );
 
+// The rhapsody is mostly theory. One run of its phrases pairs a complaint with a point.
+const BIAOYOU_RHAPSODY = [
+  /(?<=[，。；\n])(?<clause>[^，。；\n〇（）]{2,4})[，。]?\n?而?[针刺泻补]?(?<names>〇+(?:[与于]〇+)?)[^，。；\n〇]{0,4}[，。；]/dg,
+  /(?<=[，。；\n])[取用泻刺](?<names>〇+)(?<clause>[治止利][^，。；]+(?:，[治医][^，。；]+)?)[，。；]/dg,
+].map((pattern) => ({ title: /^标幽赋/, ...matchPattern('verse', pattern) }));
+
+// A line of verse that locates the name at its start, or the name that it ends by introducing.
+const LOCATION_LINES = [
+  /(?<=^|[，。\n])(?=[^，。\n（]{7}[，。])(?<names>〇{2,3})(?![〇之上下前后傍旁两相、])(?=[^，。]*[寸分中间端际下后])[^，。]+[，。]/dg,
+  /(?<=^|[，。\n])(?=[^，。\n（]{7}[，。])[^，。]{3,4}[名是寻号为求取](?<names>〇{2,3})[，。]/dg,
+].map((pattern) => matchPattern('description', pattern));
+
+const CATEGORY_SONGS = {
+  title: /^(?:十五[络脉]{2}歌|[经八]脉交会八穴歌|八会歌)/,
+  codesByName: { 临泣: 'GB41', 带脉: null },
+  ...matchPattern('description', /(?<=^|[，。\n：])(?<names>[^，。\n：（]*〇[^，。\n（]*[，。])/dg),
+};
+
+// A complaint, then its points with their counts. The heading of the next confluent point, which
+// names its vessel, follows the last point without a break.
+const COUNTED_NAME =
+  '(?:〇+[一二四十]?|[^〇\\n。，\\u3000]{1,3}〇*[一二四十]|小骨空|太阳紫)穴|太阳紫脉□?';
+const EIGHT_METHODS_PATTERN = new RegExp(
+  '(?<=[穴）\\n])(?![，并]|[^\\n]{1,3}[一二四十]穴)' +
+    '(?<clause>(?:[^〇穴\\n（）·\\u3000]|(?<=取[五六][脏腑]俞)穴){3,}\\n?)' +
+    `(?<names>(?:(?:${COUNTED_NAME})(?![，\\u3000]?通?[阴阳带督][维跷]?脉)(?:（·*）)?\\u3000?)+。?)`,
+  'dg',
+);
+
 const ZISHENG_ENTRIES = {
   volumes: [1],
   find: findEntries,
-  clausePattern: /(?<=[。、])[主治][^之。][^。]*。/,
+  clausePattern: /(?<=[。、）])[主治疗](?![之。])(?:[^\n针灸云刺取]*。|[^\n针灸云刺取]+)/,
   headwordPattern:
     /(?<=^|[。）\n])〇+(?=(?:（·*）)?[、。]?(?:[一二四]穴|一[名作]|在|.之募))|(?<=[壮分同])〇+(?=二穴)/g,
 };
@@ -99,10 +128,11 @@ export const CHAPTER_RULES = {
       title: /考正穴法/,
       find: findEntries,
       headwordPattern: /^〇+(?=(?:（·*）)?：)/gm,
-      clausePattern: /(?<=\n|。)主[^\n]*?(?=$|(?<=。)[^，。]{0,7}[曰云按《])/m,
+      clausePattern: /(?:(?<=\n|。)主|(?<=，以)治)[^\n]*?(?=$|(?<=。)[^，。]{0,7}[曰云按《])/m,
     },
     { title: SONG_TITLES, ...SONG },
     { title: RHAPSODY_TITLES, ...RHAPSODY, hasReliableMarks: true },
+    ...BIAOYOU_RHAPSODY,
     { title: /^十五络脉（/, ...CONNECTING_VESSELS },
     { title: /^脏腑井荥俞经合主治/, ...TRANSPORT_POINT_USES, ...FOOT_NAMES },
     { title: /^(?:八脉图并治症穴|十二经治症主客原经)/, ...CONFLUENT_POINT_LYRICS, ...FOOT_NAMES },
@@ -134,25 +164,32 @@ export const CHAPTER_RULES = {
   daquan: [
     { title: SONG_TITLES, ...SONG },
     { title: RHAPSODY_TITLES, ...RHAPSODY, hasReliableMarks: true },
+    ...BIAOYOU_RHAPSODY,
     TWELVE_STARS,
+    CATEGORY_SONGS,
+    ...LOCATION_LINES.map((rule) => ({
+      title: /[部经].*穴$/,
+      volumes: [3],
+      // The location verses print 少海 for 小海.
+      codesByName: { 少海: null },
+      ...rule,
+    })),
     {
       title: /^八法主治病证/,
+      ...FOOT_NAMES,
       ...matchPattern(
-        'usage',
-        /(?<=[穴）\n])(?!并|[^\n]{1,3}[一二四十]穴)(?<clause>[^〇穴\n（）·\u3000]{3,}\n?)(?<names>(?:(?:〇+[一二]?|[^〇\n。，\u3000]{1,2}〇*[一二四十])穴(?:（·*）)?\u3000?)+。?)/dg,
+        'description',
+        /(?<names>〇〇)二穴[，\u3000]?通?[^\n，。、□]{1,2}脉[^\n]+?主治[^。]+。/dg,
       ),
+    },
+    {
+      title: /^八法主治病证/,
+      ...matchPattern('usage', EIGHT_METHODS_PATTERN),
     },
   ],
   wendui: [
     { title: /^(?:问曰|十四法|卷之下)/, ...PROSE },
-    {
-      title: /^(?:十五络脉歌|经脉交会八穴歌|八会歌)/,
-      codesByName: { 临泣: 'GB41', 带脉: null },
-      ...matchPattern(
-        'description',
-        /(?<=^|[，。\n：])(?<names>[^，。\n：（]*〇[^，。\n（]*[，。])/dg,
-      ),
-    },
+    CATEGORY_SONGS,
     {
       title: /^周身经穴相去分寸歌/,
       codesByName: { 三里: null, 通谷: 'KI20' },
@@ -171,6 +208,7 @@ export const CHAPTER_RULES = {
     },
     { title: SONG_TITLES, ...SONG },
     { title: RHAPSODY_TITLES, ...RHAPSODY },
+    ...BIAOYOU_RHAPSODY,
     { parentTitle: /^杂病歌/, ...SONG, hasLongLists: true },
     TWELVE_STARS,
     { title: /^十五络脉$/, ...CONNECTING_VESSELS },

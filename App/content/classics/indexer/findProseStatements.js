@@ -11,17 +11,23 @@ const LEADING_NAMES_PATTERN = new RegExp(
 );
 // "X，灸 A、B" and "X，A 主之": the indications precede the names.
 const NAME_LIST_PATTERN = new RegExp(
-  `〇+(?:(?:[一二两]?穴|${DOSAGE}|${NOTE}|[、，及与]|[。，]?[次后又再并及][取刺灸针]?)*〇+)*`,
+  `〇+(?:(?:[一二两]?穴|${DOSAGE}|${NOTE}|[、，及与]|[。，、]?(?:[次后又再并及或][取刺灸针]?|[补泻]))*〇+)*`,
   'g',
 );
 const TREATMENT_BEFORE_PATTERN = /(?:[取刺灸针泻补写]|调于)之?于?[其括足手两]?[，、：]?$/;
-const PROHIBITION_PATTERN = /(?:[不勿禁忌误莫未]|慎)[可宜得必须敢]?[取刺灸针泻补]+$/;
+const PROHIBITION_PATTERN = /(?:[不勿禁忌误莫未纵]|慎)[可宜得必须敢]?[取刺灸针泻补]+$/;
 const BAD_OUTCOME_PATTERN = /^(?:中脉|，中[内大]|内陷|穴?[。，]?[不未]效)/;
 const GOVERNS_PATTERN = /^(?:（·*）)?[，、]?[皆悉亦并]?主之/;
 const OTHER_TREATMENT_PATTERN =
   /主之|(?<![如锥针])[取灸针补写]|(?<![如锥针刀痛])刺(?!痛)|[主治疗泻]之/;
+/** The dosage or outcome that closes the statement before. */
+const CLOSING_PATTERN = /[一二三四五七十百]壮|随年|三报|[立神]效|立止|不治|亦然|\u3000|^次/;
 const SOURCE_NOTE_PATTERN = /（(?:[铜明千下甲并详]{0,2}见[^）]*|[铜明千下甲]{1,2})）/;
-const DIGRESSION_PATTERN = /[〇云曰予灸主疗]|仍取|治(?!。)|(?<![如锥])针/;
+const DIGRESSION_PATTERN = /[〇云曰予灸主]|(?<!所不)疗|^凡(?!实|心痛)|仍取|治(?!。)|(?<![如锥])针/;
+/** The rest of the phrase that names the points, if it is short, or else only its dosage. */
+const TAIL_PATTERN = new RegExp(
+  `^(?:(?:${NOTE}|[^，。；\\n〇（]){0,12}(?:[，。；](?:${NOTE})?|(?<=）)|(?=\\n|$))|穴?(?:${DOSAGE})?)`,
+);
 const MAX_PRECEDING_CLAUSE_LENGTH = 48;
 
 function splitSentences(text) {
@@ -60,17 +66,22 @@ function findLeadingNameStatements(scan) {
   });
 }
 
-/** Returns where the complaint begins that the names at `namesStart` treat, from `floor` on. */
-function findPrecedingClauseStart({ text, maskedText }, floor, namesStart) {
+/**
+ * Returns where the complaint begins that the names at `namesStart` treat, from `floor` on. Beyond
+ * its last sentence, it has at most `maxLength` characters.
+ */
+function findPrecedingClauseStart({ text, maskedText }, { floor, namesStart, maxLength }) {
   const paragraphStart = Math.max(floor, maskedText.lastIndexOf('\n', namesStart) + 1);
-  const phrases = maskedText.slice(paragraphStart, namesStart).split(/(?<=[，。；）])/);
-  let start = namesStart - (/[，。；）]$/.test(phrases.at(-1)) ? 0 : phrases.pop().length);
+  const phrases = maskedText.slice(paragraphStart, namesStart).split(/(?<=[，。；）\u3000])/);
+  let start = namesStart - (/[，。；）\u3000]$/.test(phrases.at(-1)) ? 0 : phrases.pop().length);
   for (const phrase of phrases.reverse()) {
-    const isTooLong =
-      phrase.endsWith('。') && namesStart - start + phrase.length > MAX_PRECEDING_CLAUSE_LENGTH;
+    const isEarlierSentence =
+      phrase.endsWith('。') && /[^取刺灸针宜可当]/.test(text.slice(start, namesStart));
+    const isTooLong = isEarlierSentence && namesStart - start + phrase.length > maxLength;
     const isBoundary =
       isTooLong ||
       OTHER_TREATMENT_PATTERN.test(phrase) ||
+      CLOSING_PATTERN.test(phrase) ||
       /[〇？]/.test(phrase) ||
       SOURCE_NOTE_PATTERN.test(text.slice(start - phrase.length, start));
     if (isBoundary) break;
@@ -95,9 +106,15 @@ function findTrailingNameStatements(scan, leadingStatements) {
     const isTreated = TREATMENT_BEFORE_PATTERN.test(before) && !isProhibited;
     if (floor > match.index || !(isGoverning || isTreated)) continue;
 
-    const start = findPrecedingClauseStart(scan, floor, match.index);
+    // Nothing shows where the list of the statement before ends, so only one sentence is safe.
+    const isAfterOpenList =
+      leadingStatements.some(({ passage }) => passage.end === floor) &&
+      maskedText[floor - 1] === '。' &&
+      !/[\n（]/.test(before);
+    const maxLength = isAfterOpenList ? 0 : MAX_PRECEDING_CLAUSE_LENGTH;
+    const start = findPrecedingClauseStart(scan, { floor, namesStart: match.index, maxLength });
     const clause = maskedText.slice(start, match.index);
-    const [tail] = after.match(/^(?:（·*）|[^，。；\n〇（]){0,12}[，。；]?(?:（·*）)?/);
+    const [tail] = after.match(TAIL_PATTERN);
     const end = namesEnd + (hasSymptom(tail) ? 0 : tail.length);
     const isUsage = isGoverning
       ? !/^.?[取刺灸]?$/.test(clause) || hasSymptom(clause)

@@ -3,8 +3,11 @@ import { hasSymptom } from './tagIndications.js';
 
 const LINE_PATTERN = /(?:[^，。；？！\n\u3000（）]|(?<=[^，。；？！\n）])（·*）)+[，。；？！]?/g;
 const PREDICATE_PATTERN = /^(?!治疸)[治疗医除能善驱可最专住主为理]/;
-const OWN_TOPIC_PATTERN = /[手足脚腿头目眼耳鼻口舌胸腹脐肩背腰胁脾胃肾肝肺心血积胎妇儿孕]|气[滞冲]/;
+const OWN_TOPIC_PATTERN =
+  /[手足脚腿头目眼耳鼻口舌牙胸腹脐肩背腰胁脾胃肾肝肺心血积胎妇儿孕]|气[滞冲]/;
 const ADDITION_PATTERN = /^(?:[更又再加次后兼]|未愈)/;
+// "It also treats X" concerns an earlier point, never the next one.
+const BACK_REFERENCE_PATTERN = /^[又亦]治[^〇]*$/;
 // Lines of the rhapsodies that look like half of a pair, but are complete.
 const COMPLETE_LINE_PATTERN = /再三用心|之难移|慎其妄施|宣[导通]于|开通于|[主收]乎/;
 // A line that continues a list has only conjunctions and verbs before its first name.
@@ -48,12 +51,12 @@ const isNameOnly = (line) => line?.hasName && !line.hasSymptom;
 const isSymptomOnly = (line) => line?.hasSymptom && !line.hasName;
 
 /** Returns whether `line` names points for the complaint in `nextLine`, which ends its couplet. */
-function isLeadingNameLine(line, nextLine, lineAfter) {
+function isLeadingNameLine([line, nextLine, lineAfter], hasLongLists) {
   return (
     isNameOnly(line) &&
     isSymptomOnly(nextLine) &&
     nextLine.isSecondOfCouplet &&
-    (PREDICATE_PATTERN.test(nextLine.text) || !lineAfter?.hasName)
+    (!hasLongLists || PREDICATE_PATTERN.test(nextLine.text) || !lineAfter?.hasName)
   );
 }
 
@@ -64,6 +67,8 @@ function isContinuation(group, line, hasLongLists) {
     const isComplaint = line.isSecondOfCouplet || isSymptomOnly(line);
     return isComplaint && group.length < MAX_COMPLAINT_LINE_COUNT;
   }
+  // A complaint that ends a couplet belongs to the names in its first line.
+  if (!hasLongLists && isSymptomOnly(line)) return line.isSecondOfCouplet && group.at(-1).hasName;
   return (
     isNameOnly(line) &&
     !OWN_TOPIC_PATTERN.test(line.text) &&
@@ -84,14 +89,15 @@ export function findSongStatements(scan, { hasLongLists = false }) {
   for (let index = 0; index < lines.length; index++) {
     const line = lines[index];
     const isAwaitingNames = group.length > 0 && !group.some(({ hasName }) => hasName);
-    if (!isAwaitingNames && isLeadingNameLine(...lines.slice(index, index + 3))) {
+    if (!isAwaitingNames && isLeadingNameLine(lines.slice(index, index + 3), hasLongLists)) {
       groups.push([line, lines[++index]]);
       group = [];
     } else if (isContinuation(group, line, hasLongLists)) {
       group.push(line);
     } else {
-      group = line.hasSymptom ? [line] : [];
-      if (line.hasSymptom) groups.push(group);
+      const isOpening = line.hasSymptom && !BACK_REFERENCE_PATTERN.test(line.text);
+      group = isOpening ? [line] : [];
+      if (isOpening) groups.push(group);
     }
   }
   return groups.map((groupLines) => createStatement(scan, groupLines));

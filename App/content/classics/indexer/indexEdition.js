@@ -6,7 +6,7 @@ import { tagIndications } from './tagIndications.js';
 
 /** A name that only locates another spot, as in "one cun below A". */
 const LOCATION_PATTERN =
-  /^穴?(?:之[上下前后端]|[上下前后旁傍][各]?[一二三四五半][寸分]|两[旁傍边])/;
+  /^穴?(?:之[上下前后端]|[上下前后旁傍][各]?[一二三四五半][寸分]|[上下]寸半|上旋毛|数节|两[旁傍边])/;
 /** Works whose sections have titles, such as 手部, that say little alone. */
 const COLLECTION_TITLE_PATTERN = /^(?:雜病歌|治病要穴|續增治法|名醫治法)/;
 const ENTRY_OPENING_LENGTH = 30;

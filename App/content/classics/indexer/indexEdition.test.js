@@ -66,6 +66,21 @@ describe('prose', () => {
     ]);
   });
 
+  test('a treatment after an open list takes only the sentence before it', () => {
+    const text = '中府、治牙痛。目赤。耳鸣。灸天府。';
+
+    expect(listStatements('zisheng', { volume: 3, text })).toEqual([
+      'LU1 toothache',
+      'LU3 tinnitus',
+    ]);
+  });
+
+  test('an alternative point shares the complaint', () => {
+    const text = '牙痛。灸中府。或云门。';
+
+    expect(listStatements('zisheng', { volume: 3, text })).toEqual(['LU1 LU2 toothache']);
+  });
+
   test.each([
     ['a prohibition', '牙痛，不可灸中府。'],
     ['a failed treatment', '牙痛，灸中府不效。'],
@@ -77,6 +92,15 @@ describe('prose', () => {
   });
 });
 
+test('a prescription does not take the heading of the next confluent point', () => {
+  const text = '\n牙痛不止。\n中府二穴\u3000云门二穴外关二穴，阳维脉。某处。主治一证。';
+
+  expect(listStatements('daquan', { volume: 4, title: '八法主治病证', text })).toEqual([
+    'LU1 LU2 toothache',
+    'TE5',
+  ]);
+});
+
 describe('verse', () => {
   test('a complaint applies to the names of its couplet only', () => {
     const text = '牙痛之时寻中府，云门一穴也相宜。天府从来最难取，侠白可以治耳鸣。';
@@ -85,6 +109,21 @@ describe('verse', () => {
       'LU1 LU2 toothache',
       'LU4 tinnitus',
     ]);
+  });
+
+  test('a complaint that ends a couplet is not carried into the next', () => {
+    const text = '中府一穴最相宜，耳鸣从此不须疑。云门侠白亦堪取，牙痛之人总不知。';
+
+    expect(listStatements('dacheng', { volume: 3, title: '胜玉歌', text })).toEqual([
+      'LU1 tinnitus',
+      'LU2 LU4 toothache',
+    ]);
+  });
+
+  test('a line of location verse links the point that it locates, not its landmark', () => {
+    const text = '中府距云门一寸，天府之下五分量。';
+
+    expect(listStatements('daquan', { volume: 3, title: '某部二穴', text })).toEqual(['LU1']);
   });
 
   test('a rhapsody pairs names and complaints in either order', () => {

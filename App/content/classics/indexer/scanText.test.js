@@ -28,6 +28,7 @@ describe('names', () => {
     ['聽官', 'SI19'],
     ['肩腢', 'LI15'],
     ['或中', 'KI26'],
+    ['隔俞', 'BL17'],
     ['手三里', 'LI10'],
   ])('%s is %s', (name, expectedCode) => {
     expect(findNames(name)).toEqual([expectedCode]);
@@ -69,6 +70,11 @@ describe('false matches', () => {
     '复合阳明',
     '喘急脉息',
     '妇人中风',
+    '太仓之原',
+    '人中尽满',
+    '疝气冲心',
+    '伏兔中寒',
+    '乳根二肋',
   ])('%s names no point', (phrase) => {
     expect(findNames(phrase)).toEqual([]);
   });

@@ -11,7 +11,8 @@ import { UROGENITAL_INDICATIONS } from './urogenital.js';
 /**
  * The vocabulary. `spellings` are regular expressions over simplified classical text, in which 疼
  * is written 痛, 〇 stands for a character of a point name, and `~` for further body parts and
- * qualifiers (腰~痛 also matches 腰脊强痛). `synonyms` are further English search terms.
+ * qualifiers (腰~痛 also matches 腰脊强痛). `synonyms` are further search terms in either language,
+ * such as everyday words and the modern diagnoses that people look for under the complaint.
  */
 export const INDICATIONS = [
   ...HEAD_INDICATIONS,

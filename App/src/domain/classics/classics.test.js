@@ -100,6 +100,12 @@ describe('searchIndications', () => {
     ['diarrhea', 'diarrhoea'],
     ['insom', 'insomnia'],
     ['pain knee', 'kneePain'],
+    ["can't sleep", 'insomnia'],
+    ['period cramps', 'painfulMenstruation'],
+    ['感冒', 'commonCold'],
+    ['落枕', 'stiffNeck'],
+    ['拉肚子', 'diarrhoea'],
+    ['頭暈', 'dizziness'],
   ])('"%s" finds %s', (query, expectedId) => {
     expect(searchIndications(query)[0].id).toBe(expectedId);
   });

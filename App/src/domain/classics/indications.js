@@ -2,7 +2,7 @@ import { loadIndications, loadSearchRecords } from './shards';
 
 const MIN_LATIN_QUERY_LENGTH = 3;
 const MAX_QUERY_LENGTH = 60;
-const RANKS = { name: 0, keyword: 1, prefix: 2, part: 3 };
+const RANKS = { name: 0, keyword: 1, namePrefix: 2, keywordPrefix: 3, part: 4 };
 
 let indicationsById;
 let searchEntries;
@@ -61,8 +61,9 @@ function getSearchEntries() {
 function rankEntry({ names, keywords, spelling }, query, isLatin) {
   if (names.includes(query)) return RANKS.name;
   if (keywords.includes(query) || (!isLatin && spelling.test(query))) return RANKS.keyword;
+  if (names.some((name) => name.startsWith(query))) return RANKS.namePrefix;
+  if (keywords.some((keyword) => keyword.startsWith(query))) return RANKS.keywordPrefix;
   const terms = [...names, ...keywords];
-  if (terms.some((term) => term.startsWith(query))) return RANKS.prefix;
   const parts = isLatin ? query.split(' ').map((word) => ` ${word}`) : [query];
   const isPart = terms.some((term) => parts.every((part) => ` ${term}`.includes(part)));
   return isPart ? RANKS.part : null;
