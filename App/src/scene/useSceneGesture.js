@@ -1,4 +1,4 @@
-import { useLayoutEffect, useMemo, useRef } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useRef } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { createDragHandlers } from './camera/createDragHandlers';
 
@@ -59,6 +59,9 @@ export function useSceneGesture(controller, model, callbacks) {
   useLayoutEffect(() => {
     callbacksRef.current = callbacks;
   });
+
+  // A gesture that is unmounted in mid-drag never reports its end.
+  useEffect(() => () => controller.scene.rig.setIsHeld(false), [controller]);
 
   const isDrawing = Boolean(callbacks.drawHandlers);
   return useMemo(
