@@ -7,6 +7,21 @@ const DRAW_SLOP_DP = 1;
 const DOUBLE_TAP_DELAY_MS = 250;
 const DOUBLE_TAP_SLOP_DP = 32;
 
+/** The centre comes from the touches, because `focalX` is not relative to the view everywhere. */
+function createPinchGesture(controller) {
+  let center;
+  function trackCenter({ allTouches }) {
+    const getMean = (axis) =>
+      allTouches.reduce((sum, touch) => sum + touch[axis], 0) / allTouches.length;
+    if (allTouches.length > 1) center = { x: getMean('x'), y: getMean('y') };
+  }
+  return Gesture.Pinch()
+    .runOnJS(true)
+    .onTouchesDown(trackCenter)
+    .onTouchesMove(trackCenter)
+    .onChange(({ scaleChange }) => controller.zoomBy(scaleChange, center));
+}
+
 function createGesture(controller, model, callbacksRef, isDrawing) {
   const drag = createDragHandlers(
     controller.scene.rig,
@@ -14,7 +29,6 @@ function createGesture(controller, model, callbacksRef, isDrawing) {
     () => callbacksRef.current.drawHandlers,
   );
   const pan = Gesture.Pan()
-    .withTestId('scene-pan')
     .runOnJS(true)
     .averageTouches(true)
     .minDistance(isDrawing ? DRAW_SLOP_DP : TAP_SLOP_DP)
@@ -23,12 +37,6 @@ function createGesture(controller, model, callbacksRef, isDrawing) {
     .onChange(drag.onChange)
     .onEnd(drag.onEnd)
     .onFinalize(drag.onFinalize);
-
-  const pinch = Gesture.Pinch()
-    .runOnJS(true)
-    .onChange(({ scaleChange, focalX, focalY }) =>
-      controller.zoomBy(scaleChange, { x: focalX, y: focalY }),
-    );
 
   const doubleTap = Gesture.Tap()
     .runOnJS(true)
@@ -39,7 +47,6 @@ function createGesture(controller, model, callbacksRef, isDrawing) {
     .onStart(() => controller.reset());
 
   const tap = Gesture.Tap()
-    .withTestId('scene-tap')
     .runOnJS(true)
     .enabled(!isDrawing)
     .maxDistance(TAP_SLOP_DP)
@@ -47,7 +54,10 @@ function createGesture(controller, model, callbacksRef, isDrawing) {
     .onStart(({ x, y }) => callbacksRef.current.onTap({ x, y }))
     .onFinalize(() => callbacksRef.current.onPressChange(null));
 
-  return Gesture.Race(Gesture.Simultaneous(pan, pinch), Gesture.Exclusive(doubleTap, tap));
+  return Gesture.Race(
+    Gesture.Simultaneous(pan, createPinchGesture(controller)),
+    Gesture.Exclusive(doubleTap, tap),
+  );
 }
 
 /**
