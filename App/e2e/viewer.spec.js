@@ -120,6 +120,8 @@ test('opaque skin hides ST25 and the stomach line from behind', async ({ page })
 
 test('a double tap on a marker resets the camera and selects nothing', async ({ page }) => {
   await showOnlyLayers(page, ['Spleen']);
+  await showView(page, 'Foot');
+  await showView(page, 'Whole body');
   const homeImage = await readScenePixels(page);
   await showView(page, 'Foot');
   const marker = (await findMarkers(page, POINT_COLORS.earth)).at(-1);

@@ -2,7 +2,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles, SPACING, TOUCH_TARGET_SIZE, useIsWideLayout } from '../theme';
+import { createStyles, SPACING, TOUCH_TARGET_SIZE, useHasRail, useIsWideLayout } from '../theme';
 import { Badge } from './Badge';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -30,16 +30,16 @@ export function Screen({
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isWide = useIsWideLayout();
+  const hasRail = useHasRail();
   const gutter = useScreenGutter();
 
   // The navigation rail and the bottom tabs each cover one edge of the safe area.
   const safeAreaPadding = {
     paddingTop: insets.top,
     paddingRight: insets.right,
-    paddingLeft: isWide && !onBack ? 0 : insets.left,
+    paddingLeft: hasRail && !onBack ? 0 : insets.left,
   };
-  const bottomPadding = gutter + (isWide || onBack ? insets.bottom : 0);
+  const bottomPadding = gutter + (hasRail || onBack ? insets.bottom : 0);
 
   const header = (
     <View style={styles.header}>

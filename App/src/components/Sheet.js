@@ -42,7 +42,15 @@ export function Sheet({ isVisible, height, onClose, children }) {
         wrapper: styles.wrapper,
         draggableIcon: styles.handle,
         // Without an explicit height the sheet can open with a height of zero.
-        container: [styles.container, { height, paddingBottom: insets.bottom }],
+        container: [
+          styles.container,
+          {
+            height,
+            paddingBottom: insets.bottom,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+        ],
       }}
     >
       <EntranceView style={styles.content}>{children}</EntranceView>

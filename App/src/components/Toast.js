@@ -1,20 +1,21 @@
 import { createContext, useCallback, useContext, useEffect, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles, SHADOWS, SPACING } from '../theme';
+import { createStyles, SHADOWS, SPACING, useHasRail } from '../theme';
 import { EntranceView } from './EntranceView';
 import { Text } from './Text';
 
 const TOAST_DURATION_MS = 4000;
 const TOAST_MAX_WIDTH = 480;
-/** Clears the bottom tabs and the hint strip. */
-const TOAST_BOTTOM_OFFSET = 144;
+/** Clears the viewer's drawing tools, and the bottom tabs where there are any. */
+const TOAST_BOTTOM_OFFSETS = { rail: 132, bottomTabs: 188 };
 
 const ToastContext = createContext(null);
 
 export function ToastProvider({ children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottomOffset = TOAST_BOTTOM_OFFSETS[useHasRail() ? 'rail' : 'bottomTabs'];
   const [toast, setToast] = useState(null);
 
   const showToast = useCallback((message) => {
@@ -32,7 +33,7 @@ export function ToastProvider({ children }) {
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        <View style={[styles.layer, { bottom: insets.bottom + TOAST_BOTTOM_OFFSET }]}>
+        <View style={[styles.layer, { bottom: insets.bottom + bottomOffset }]}>
           <EntranceView key={toast.message} offsetY={SPACING.md} style={styles.toast}>
             <Text color="surface">{toast.message}</Text>
           </EntranceView>

@@ -8,9 +8,9 @@ import { SavedViewsScreen } from '../features/saved-views';
 import { SettingsScreen } from '../features/settings';
 import { SourcesScreen } from '../features/sources';
 import { TimingScreen } from '../features/timing';
-import { ViewerScreen } from '../features/viewer';
+import { useInitialCamera, ViewerScreen } from '../features/viewer';
 import { YunqiScreen } from '../features/yunqi';
-import { useIsWideLayout, useTheme } from '../theme';
+import { useHasRail, useTheme } from '../theme';
 import { ScreenBoundary } from './ScreenBoundary';
 import { TabBar } from './TabBar';
 
@@ -21,7 +21,7 @@ const renderScreenLayout = ({ children }) => <ScreenBoundary>{children}</ScreenB
 const renderTabBar = (props) => <TabBar {...props} />;
 
 function TabNavigator() {
-  const tabBarPosition = useIsWideLayout() ? 'left' : 'bottom';
+  const tabBarPosition = useHasRail() ? 'left' : 'bottom';
   return (
     <Tabs.Navigator
       tabBar={renderTabBar}
@@ -40,6 +40,7 @@ function TabNavigator() {
 export function AppNavigator({ linking }) {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
+  useInitialCamera();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
 

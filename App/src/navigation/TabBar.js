@@ -4,9 +4,9 @@ import Orbit from 'lucide-react-native/icons/orbit';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { AppMark, Icon, Text, Touchable } from '../components';
-import { createStyles, useIsWideLayout } from '../theme';
+import { createStyles, useHasRail, useIsShortWindow } from '../theme';
 
 const RAIL_WIDTH = 76;
 const INDICATOR_SIZE = { width: 52, height: 30 };
@@ -34,21 +34,22 @@ function Tab({ routeName, isSelected, onPress, style }) {
   );
 }
 
-/** A navigation rail on wide windows, and bottom tabs on narrow ones. */
+/** A navigation rail on wide or short windows, and bottom tabs on the others. */
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
-  const isWide = useIsWideLayout();
+  const hasRail = useHasRail();
+  const isShortWindow = useIsShortWindow();
   const tabs = state.routes.map((route, index) => (
     <Tab
       key={route.key}
       routeName={route.name}
       isSelected={index === state.index}
       onPress={() => navigation.navigate(route.name)}
-      style={isWide ? styles.railTab : styles.bottomTab}
+      style={hasRail && !isShortWindow ? styles.railTab : styles.stretchedTab}
     />
   ));
 
-  if (!isWide) {
+  if (!hasRail) {
     const padding = {
       paddingBottom: insets.bottom,
       paddingLeft: insets.left,
@@ -68,12 +69,14 @@ export function TabBar({ state, navigation, insets }) {
   };
   return (
     <View style={[styles.rail, padding, { width: RAIL_WIDTH + insets.left }]}>
-      <ScrollView showsVerticalScrollIndicator={false}>
+      {!isShortWindow && (
         <View style={styles.mark}>
           <AppMark />
         </View>
-        <View role="tablist">{tabs}</View>
-      </ScrollView>
+      )}
+      <View role="tablist" style={styles.railTabs}>
+        {tabs}
+      </View>
     </View>
   );
 }
@@ -89,7 +92,8 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
   },
   tab: { alignItems: 'center', gap: spacing.xxs },
   railTab: { paddingVertical: spacing.md },
-  bottomTab: { flex: 1, paddingVertical: spacing.sm },
+  railTabs: { flex: 1 },
+  stretchedTab: { flex: 1, justifyContent: 'center', paddingVertical: spacing.sm },
   indicator: {
     ...INDICATOR_SIZE,
     alignItems: 'center',

@@ -33,5 +33,10 @@ export const viewerSlice = createSlice({
   },
 });
 
+/** A highlighted meridian is drawn whether or not it is among `enabledIds`. */
+export function getDrawnMeridianIds(enabledIds, highlightedId) {
+  return [...new Set([...enabledIds, highlightedId])].filter(Boolean);
+}
+
 export const { measurementToggled, meridianHighlighted, namesToggled, pointSelected } =
   viewerSlice.actions;

@@ -1,4 +1,5 @@
 export { MotionProvider, useIsMotionReduced, useTransitionDuration } from './MotionContext';
 export { createStyles, ThemeProvider, useTheme } from './ThemeContext';
 export * from './tokens';
+export { useHasRail, useIsShortWindow } from './useHasRail';
 export { useIsWideLayout } from './useIsWideLayout';

@@ -50,7 +50,7 @@ export const VIEWPORT_COLORS = {
   skinShadow: '#57433A',
   skinRim: '#B9D2F0',
   markerRing: '#FFF6E6',
-  controlSurface: 'rgba(26, 33, 42, 0.92)',
+  controlSurface: '#1A212A',
   controlBorder: '#3A4552',
 };
 
@@ -74,6 +74,7 @@ export const SHADOWS = {
 
 export const TOUCH_TARGET_SIZE = 44;
 export const WIDE_LAYOUT_MIN_WIDTH = 840;
+export const SHORT_WINDOW_MAX_HEIGHT = 480;
 export const TRANSITION_DURATION_MS = 200;
 export const MAX_FONT_SCALE = 1.5;
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Button, Chip, ChipGroup, SectionHeader, Text } from '../../components';
 import { summarizeIndications } from '../../domain/classics';
-import { createStyles, useIsWideLayout } from '../../theme';
+import { createStyles, useIsShortWindow, useIsWideLayout } from '../../theme';
 import { useIndicationName } from './useIndicationName';
 
 const MAX_COLLAPSED_CHIP_COUNT = 6;
@@ -13,6 +13,7 @@ export function IndicationSummary({ excerpts, selectedId, onSelect }) {
   const styles = useStyles();
   const { t } = useTranslation('classics');
   const isWide = useIsWideLayout();
+  const isShortWindow = useIsShortWindow();
   const getIndicationName = useIndicationName();
   const [isExpanded, setIsExpanded] = useState(false);
   const summary = useMemo(() => summarizeIndications(excerpts), [excerpts]);
@@ -42,8 +43,8 @@ export function IndicationSummary({ excerpts, selectedId, onSelect }) {
   return (
     <View>
       <SectionHeader title={t('summary.title')} trailing={toggleButton} />
-      {/* One row leaves room for the first passage in the phone's sheet. */}
-      {isWide || isExpanded ? (
+      {/* One row leaves room for the first passage on a phone. */}
+      {(isWide && !isShortWindow) || isExpanded ? (
         <ChipGroup>{chips}</ChipGroup>
       ) : (
         <ScrollView

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { ConfirmDialog, StatusPill } from '../../components';
-import { draftReplaced, drawModeToggled, selectHasUnsavedStrokes } from '../../store/drawingSlice';
+import { draftReplaced, selectHasUnsavedStrokes } from '../../store/drawingSlice';
 import { selectSavedView } from '../../store/savedViewsSlice';
 
 /** Names the drawing on the body outside draw mode, and puts it away. */
-export function DraftPill() {
+export function DraftPill({ onEdit }) {
   const { t } = useTranslation('drawing');
   const dispatch = useDispatch();
   const hasUnsavedStrokes = useSelector(selectHasUnsavedStrokes);
@@ -22,7 +22,7 @@ export function DraftPill() {
         icon={PenLine}
         label={hasUnsavedStrokes ? t('unsavedTitle', { title }) : title}
         dismissLabel={t('closeDrawing')}
-        onPress={() => dispatch(drawModeToggled())}
+        onPress={onEdit}
         onDismiss={hasUnsavedStrokes ? () => setIsConfirming(true) : closeDraft}
       />
       <ConfirmDialog

@@ -67,21 +67,21 @@ export function OverviewTab({
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <ChipGroup>
-        <HighlightChip
-          meridianId={meridian.id}
-          aria-label={t('atlas:fullName', { nameZh: meridian.nameZh, nameEn: meridian.nameEn })}
-          onPress={onHighlightMeridian}
-        />
-        <ElementChip element={point.fiveElement} />
-      </ChipGroup>
-      <Section title={t('location')}>
+      <View>
+        <ChipGroup>
+          <HighlightChip
+            meridianId={meridian.id}
+            aria-label={t('atlas:fullName', { nameZh: meridian.nameZh, nameEn: meridian.nameEn })}
+            onPress={onHighlightMeridian}
+          />
+          <ElementChip element={point.fiveElement} />
+        </ChipGroup>
         <LocationSection
           location={location}
           note={note}
           onShowOnBody={onShowOnBody && (() => onShowOnBody(point.code))}
         />
-      </Section>
+      </View>
       {cautions.length > 0 && (
         <Notice
           tone="warning"
@@ -89,17 +89,17 @@ export function OverviewTab({
           message={cautions.map((id) => t(`caution.${id}`)).join(' ')}
         />
       )}
-      <Divider />
-      {point.categories.length > 0 && (
-        <Section title={t('categories')}>
-          <CategoryList categories={point.categories} />
-        </Section>
-      )}
       {point.intersectingMeridianIds.length > 0 && (
         <Section title={t('crossings')}>
           <CrossingMeridians point={point} onHighlightMeridian={onHighlightMeridian} />
         </Section>
       )}
+      {point.categories.length > 0 && (
+        <Section title={t('categories')}>
+          <CategoryList categories={point.categories} />
+        </Section>
+      )}
+      <Divider />
       <BestExcerpt pointCode={point.code} onSeeAll={onSeeClassics} />
       {otherNames.length > 0 && (
         <Section title={t('otherNames')}>

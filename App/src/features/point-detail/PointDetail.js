@@ -40,6 +40,7 @@ function PinButton({ pointCode }) {
 export function PointDetail({
   pointCode,
   isInSheet = false,
+  initialTab = 'overview',
   onClose,
   onSelectPoint,
   onTabChange,
@@ -49,7 +50,7 @@ export function PointDetail({
   const { t } = useTranslation('pointDetail');
   const dispatch = useDispatch();
   const { height: windowHeight } = useWindowDimensions();
-  const [tab, setTab] = useState('overview');
+  const [tab, setTab] = useState(initialTab);
   const point = getPoint(pointCode);
   const isCompact = isInSheet || windowHeight < MIN_FOOTER_WINDOW_HEIGHT;
 
@@ -63,13 +64,18 @@ export function PointDetail({
   }, [dispatch, pointCode]);
 
   return (
-    <View testID="point-detail" style={[styles.panel, !isInSheet && styles.dockedPanel]}>
+    <View
+      testID="point-detail"
+      style={[
+        styles.panel,
+        !isInSheet && (isCompact ? styles.shortDockedPanel : styles.dockedPanel),
+      ]}
+    >
       <DetailHeader
         record={point}
         code={point.code}
         titleVariant="pointName"
         actions={<PinButton pointCode={pointCode} />}
-
         onClose={onClose}
       />
       <View style={[styles.tabRow, isCompact && styles.compactTabRow]}>
@@ -102,6 +108,7 @@ export function PointDetail({
 const useStyles = createStyles(({ spacing }) => ({
   panel: { flex: 1 },
   dockedPanel: { paddingTop: spacing.lg },
+  shortDockedPanel: { paddingTop: spacing.xs },
   tabRow: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -109,5 +116,5 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,
   },
-  compactTabRow: { paddingTop: spacing.sm, paddingRight: spacing.sm },
+  compactTabRow: { paddingTop: spacing.xs, paddingRight: spacing.sm },
 }));

@@ -8,7 +8,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { EmptyState, Notice, Screen, SegmentedControl, useScreenGutter } from '../../components';
 import { loadSavedViews } from '../../store/saved-views/savedViewThunks';
 import { selectSavedViews } from '../../store/savedViewsSlice';
-import { createStyles, useIsWideLayout, useTheme } from '../../theme';
+import { createStyles, useHasRail, useTheme } from '../../theme';
 import { SavedViewGrid } from './SavedViewGrid';
 import { useViewActions } from './useViewActions';
 import { useViewOpener } from './useViewOpener';
@@ -22,7 +22,7 @@ export function SavedViewsScreen() {
   const { t } = useTranslation('savedViews');
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const isWide = useIsWideLayout();
+  const hasRail = useHasRail();
   const gutter = useScreenGutter();
   const { status, unreadableCount } = useSelector((state) => state.savedViews);
   const views = useSelector(selectSavedViews);
@@ -72,7 +72,7 @@ export function SavedViewsScreen() {
             options={FILTERS.map((value) => ({ value, label: t(`filter.${value}`) }))}
             value={filter}
             onChange={setFilter}
-            style={{ width: isWide ? WIDE_FILTER_WIDTH : '100%' }}
+            style={{ width: hasRail ? WIDE_FILTER_WIDTH : '100%' }}
           />
         )
       }

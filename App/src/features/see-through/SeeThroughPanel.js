@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { PanelHeader, SegmentedControl } from '../../components';
-import { createStyles, useIsWideLayout } from '../../theme';
+import { createStyles, useHasRail } from '../../theme';
 import { OrganSwitches } from './OrganSwitches';
 import { PathwaySwitches } from './PathwaySwitches';
 import { SkinOpacitySlider } from './SkinOpacitySlider';
@@ -14,10 +14,10 @@ export function SeeThroughPanel({ onClose }) {
   const styles = useStyles();
   const { t } = useTranslation('seeThrough');
   const [tab, setTab] = useState(TABS[0]);
-  const isWide = useIsWideLayout();
+  const hasRail = useHasRail();
   const { fontScale } = useWindowDimensions();
   // The bottom panel of a narrow window is short, so the tabs share the title row if they fit.
-  const areTabsInHeader = !isWide && fontScale <= 1;
+  const areTabsInHeader = !hasRail && fontScale <= 1;
 
   const tabs = (
     <SegmentedControl

@@ -1,16 +1,17 @@
-import { useSyncExternalStore } from 'react';
+import { memo, useEffect, useRef, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Badge, FloatingBar, PointName, Touchable } from '../../components';
 import { getPoint, getPointCategoryTypes } from '../../domain/atlas';
 import { createStyles, TOUCH_TARGET_SIZE } from '../../theme';
 
-function Hint({ point, onPress }) {
+// The strip refreshes while the camera moves, and most of its hints stay the same.
+const Hint = memo(function Hint({ point, onSelectPoint }) {
   const styles = useStyles();
   const { t } = useTranslation('atlas');
   return (
     <FloatingBar>
-      <Touchable onPress={onPress} style={styles.hint}>
+      <Touchable onPress={() => onSelectPoint(point.code)} style={styles.hint}>
         <PointName point={point} />
         {getPointCategoryTypes(point).map((type) => (
           <Badge key={type} label={t(`category.${type}`)} />
@@ -18,25 +19,32 @@ function Hint({ point, onPress }) {
       </Touchable>
     </FloatingBar>
   );
-}
+});
 
-export function HintStrip({ hintStore, onSelectPoint }) {
+/** The nearest points. The strip scrolls through the `gutter` (dp) on each side of its parent. */
+export function HintStrip({ hintStore, gutter, onSelectPoint }) {
   const styles = useStyles();
   const { t } = useTranslation('viewer');
   const pointCodes = useSyncExternalStore(hintStore.subscribe, hintStore.getPointCodes);
+  const scrollViewRef = useRef(null);
+  const [nearestCode] = pointCodes;
+
+  useEffect(() => {
+    scrollViewRef.current.scrollTo({ x: 0, animated: false });
+  }, [nearestCode]);
+
   return (
     <ScrollView
-      // A new nearest point scrolls the strip back to its start.
-      key={pointCodes[0]}
+      ref={scrollViewRef}
       horizontal
       role="toolbar"
       aria-label={t('hints.label')}
       showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.content}
+      style={[styles.strip, { marginHorizontal: -gutter }]}
+      contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
     >
       {pointCodes.map((code) => (
-        <Hint key={code} point={getPoint(code)} onPress={() => onSelectPoint(code)} />
+        <Hint key={code} point={getPoint(code)} onSelectPoint={onSelectPoint} />
       ))}
     </ScrollView>
   );

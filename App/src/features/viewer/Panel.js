@@ -7,15 +7,15 @@ import { DETAIL_PANEL_WIDTH, TOOL_PANEL_WIDTH } from './getViewerLayout';
 
 const SLIDE_DISTANCE = 2 * SPACING.xxl;
 
-/** A card beside the model, on the 'left' or 'right' `side` of a wide window. */
-export function DockedPanel({ side, children }) {
+/** A card beside the model, on the 'left' or 'right' `side`, `margin` dp inside the safe area. */
+export function DockedPanel({ side, margin, children }) {
   const styles = useStyles();
   const safeArea = useSafeAreaInsets();
-  const frame = { top: safeArea.top + SPACING.lg, bottom: safeArea.bottom + SPACING.lg };
+  const frame = { top: safeArea.top + margin, bottom: safeArea.bottom + margin };
   const position =
     side === 'left'
-      ? { left: SPACING.lg, width: TOOL_PANEL_WIDTH }
-      : { right: safeArea.right + SPACING.lg, width: DETAIL_PANEL_WIDTH };
+      ? { left: margin, width: TOOL_PANEL_WIDTH }
+      : { right: safeArea.right + margin, width: DETAIL_PANEL_WIDTH };
   return (
     <EntranceView
       testID="docked-panel"

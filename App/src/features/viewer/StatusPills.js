@@ -1,10 +1,11 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import ScanEye from 'lucide-react-native/icons/scan-eye';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { MeridianSwatch, StatusPill } from '../../components';
 import { getMeridian } from '../../domain/atlas';
-import { meridianHighlighted } from '../../store/viewerSlice';
+import { meridianHighlighted, namesToggled } from '../../store/viewerSlice';
 import { createStyles } from '../../theme';
 import { DraftPill } from '../drawing';
 
@@ -16,10 +17,15 @@ export function StatusPills({ panels }) {
   const meridianId = useSelector((state) => state.viewer.highlightedMeridianId);
   const isSeeThrough = useSelector((state) => state.seeThrough.isEnabled);
   const hasDraft = useSelector(({ drawing }) => drawing.strokes.length > 0 && !drawing.isActive);
+  const areNamesHidden = useSelector((state) => state.viewer.areNamesHidden);
+  const hasMeridianPill = meridianId && panels.detailPanel !== 'meridian';
+  const hasSeeThroughPill = isSeeThrough && panels.toolPanel !== 'seeThrough';
+  const showNames = () => dispatch(namesToggled());
+  if (!hasMeridianPill && !hasSeeThroughPill && !hasDraft && !areNamesHidden) return null;
 
   return (
     <View style={styles.pills}>
-      {meridianId && panels.detailPanel !== 'meridian' && (
+      {hasMeridianPill && (
         <StatusPill
           leading={<MeridianSwatch color={getMeridian(meridianId).color} />}
           label={t('status.meridian', { meridian: t(`atlas:meridian.${meridianId}`) })}
@@ -28,7 +34,7 @@ export function StatusPills({ panels }) {
           onDismiss={() => dispatch(meridianHighlighted(null))}
         />
       )}
-      {isSeeThrough && panels.toolPanel !== 'seeThrough' && (
+      {hasSeeThroughPill && (
         <StatusPill
           icon={ScanEye}
           label={t('status.seeThrough')}
@@ -37,14 +43,22 @@ export function StatusPills({ panels }) {
           onDismiss={panels.toggleSeeThrough}
         />
       )}
-      {hasDraft && <DraftPill />}
+      {hasDraft && <DraftPill onEdit={panels.toggleDrawing} />}
+      {areNamesHidden && (
+        <StatusPill
+          icon={EyeOff}
+          label={t('status.namesHidden')}
+          dismissLabel={t('status.showNames')}
+          onPress={showNames}
+          onDismiss={showNames}
+        />
+      )}
     </View>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
   pills: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.sm,

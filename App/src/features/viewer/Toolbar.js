@@ -11,12 +11,17 @@ import Settings2 from 'lucide-react-native/icons/settings-2';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { FloatingBar, IconButton, Menu } from '../../components';
-import { drawModeToggled } from '../../store/drawingSlice';
 import { settingsChanged } from '../../store/settingsSlice';
 import { namesToggled } from '../../store/viewerSlice';
 
 /** Shows the first `buttonCount` tools as buttons, and the others in an overflow menu. */
-export function Toolbar({ buttonCount, isVertical, onPressSeeThrough, onOpenPresets }) {
+export function Toolbar({
+  buttonCount,
+  isVertical,
+  onPressSeeThrough,
+  onPressDraw,
+  onOpenPresets,
+}) {
   const { t } = useTranslation('viewer');
   const dispatch = useDispatch();
   const { navigate } = useNavigation();
@@ -27,12 +32,7 @@ export function Toolbar({ buttonCount, isVertical, onPressSeeThrough, onOpenPres
 
   const tools = [
     { name: 'seeThrough', icon: ScanEye, isChecked: isSeeThrough, onPress: onPressSeeThrough },
-    {
-      name: 'draw',
-      icon: PenLine,
-      isChecked: isDrawing,
-      onPress: () => dispatch(drawModeToggled()),
-    },
+    { name: 'draw', icon: PenLine, isChecked: isDrawing, onPress: onPressDraw },
     { name: 'presets', icon: BookmarkPlus, onPress: onOpenPresets },
     {
       name: 'hints',

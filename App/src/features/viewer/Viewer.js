@@ -14,16 +14,23 @@ import { ViewerControls } from './ViewerControls';
 import { ViewerPanels } from './ViewerPanels';
 import { ViewerScene } from './ViewerScene';
 
+const SAVE_DIALOG_NAMES = ['presets', 'saveAnnotation'];
+const NO_PANELS = { toolPanel: null, detailPanel: null, pointTab: 'overview' };
+
 /** The scene with its controls, panels and dialogs, in an area of `size`. */
 export function Viewer({ size, routeParams }) {
   const { viewportController } = useServices();
   const panels = useViewerPanels(size.width);
-  const layout = useViewerLayout(size, panels);
   const isSeeThrough = useSelector((state) => state.seeThrough.isEnabled);
   const [hintStore] = useState(createHintStore);
   const [dialogName, setDialogName] = useState(null);
   const [choice, setChoice] = useState(null);
   const [organId, setOrganId] = useState(null);
+  const [bottomControlsHeight, setBottomControlsHeight] = useState(0);
+  const layout = useViewerLayout(size, panels, bottomControlsHeight);
+  // A saved picture has no panels in it, so the body is centred while a view can be saved.
+  const pictureLayout = useViewerLayout(size, NO_PANELS, 0);
+  const sceneLayout = SAVE_DIALOG_NAMES.includes(dialogName) ? pictureLayout : layout;
 
   useRouteRequest(routeParams, panels.flyToPoint);
   useEffect(
@@ -54,8 +61,9 @@ export function Viewer({ size, routeParams }) {
   return (
     <>
       <ViewerScene
-        insets={layout.insets}
-        labelObstacles={layout.labelObstacles}
+        insets={sceneLayout.insets}
+        labelObstacles={sceneLayout.labelObstacles}
+        areStrokesHidden={dialogName === 'presets'}
         onHintsChange={layout.hasHints ? hintStore.setPointCodes : undefined}
         onPointsPress={handlePointsPress}
         onOrganPress={setOrganId}
@@ -67,6 +75,7 @@ export function Viewer({ size, routeParams }) {
           panels={panels}
           hintStore={hintStore}
           onOpenDialog={setDialogName}
+          onBottomHeightChange={setBottomControlsHeight}
           callout={
             isSeeThrough &&
             organId && (

@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { useSelector } from 'react-redux';
 import { createStyles } from '../../theme';
 import { DrawingToolbar } from '../drawing';
 import { ReferenceBanner } from '../see-through';
@@ -9,10 +8,16 @@ import { StatusPills } from './StatusPills';
 import { TopControls } from './TopControls';
 
 /** Everything that floats over the part of the viewport that the panels leave free. */
-export function ViewerControls({ layout, panels, hintStore, callout, onOpenDialog }) {
+export function ViewerControls({
+  layout,
+  panels,
+  hintStore,
+  callout,
+  onOpenDialog,
+  onBottomHeightChange,
+}) {
   const styles = useStyles();
-  const isDrawing = useSelector((state) => state.drawing.isActive);
-  const { edges, margin, isCompact, hasViewBar, hasHints } = layout;
+  const { edges, margin, isCompact, hasViewBar, hasHints, hasDrawingTools } = layout;
 
   return (
     <View style={[styles.frame, edges, { padding: margin }]}>
@@ -22,17 +27,25 @@ export function ViewerControls({ layout, panels, hintStore, callout, onOpenDialo
         onOpenLayers={() => panels.openTool('layers')}
         onOpenSearch={() => onOpenDialog('search')}
         onOpenPresets={() => onOpenDialog('presets')}
+        onPressDraw={panels.toggleDrawing}
         onPressSeeThrough={panels.toggleSeeThrough}
       />
-      <View style={[styles.bottom, { left: margin, right: margin, bottom: margin }]}>
-        <ReferenceBanner />
-        {callout}
+      <View
+        style={[styles.bottom, { left: margin, right: margin, bottom: margin }]}
+        onLayout={({ nativeEvent }) => onBottomHeightChange(nativeEvent.layout.height)}
+      >
         <View style={styles.row}>
-          <StatusPills panels={panels} />
+          <View style={styles.messages}>
+            <ReferenceBanner />
+            {callout}
+            <StatusPills panels={panels} />
+          </View>
           {!isCompact && <CameraViews isCompact={!hasViewBar} />}
         </View>
-        {isDrawing && <DrawingToolbar onSave={() => onOpenDialog('saveAnnotation')} />}
-        {hasHints && <HintStrip hintStore={hintStore} onSelectPoint={panels.flyToPoint} />}
+        {hasDrawingTools && <DrawingToolbar onSave={() => onOpenDialog('saveAnnotation')} />}
+        {hasHints && (
+          <HintStrip hintStore={hintStore} gutter={margin} onSelectPoint={panels.flyToPoint} />
+        )}
       </View>
     </View>
   );
@@ -41,5 +54,6 @@ export function ViewerControls({ layout, panels, hintStore, callout, onOpenDialo
 const useStyles = createStyles(({ spacing }) => ({
   frame: { position: 'absolute', pointerEvents: 'box-none' },
   bottom: { position: 'absolute', gap: spacing.sm, pointerEvents: 'box-none' },
+  messages: { flex: 1, gap: spacing.sm, pointerEvents: 'box-none' },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm, pointerEvents: 'box-none' },
 }));

@@ -1,23 +1,24 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import { useIsWideLayout } from '../../theme';
+import { useHasRail } from '../../theme';
 import { MeridianDetail } from '../meridian-detail';
 import { PointDetail, PointDetailSheet } from '../point-detail';
 import { SeeThroughPanel } from '../see-through';
 import { LayersPanel } from './LayersPanel';
 import { BottomPanel, DockedPanel, Drawer } from './Panel';
 
-/** The open `panels`: docked on wide windows, and a drawer, bottom panel or sheet on narrow ones. */
+/** The open `panels`: docked beside the rail, and otherwise a drawer, bottom panel or sheet. */
 export function ViewerPanels({ panels, layout, onOpenPointTable }) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const isWide = useIsWideLayout();
+  const hasRail = useHasRail();
   const { selectedPointCode, highlightedMeridianId } = useSelector((state) => state.viewer);
   const { toolPanel, detailPanel } = panels;
 
   const detailProps = { onClose: panels.closeDetail, onSelectPoint: panels.flyToPoint };
   const pointProps = {
     ...detailProps,
+    initialTab: panels.pointTab,
     onTabChange: panels.setPointTab,
     onHighlightMeridian: panels.highlightMeridian,
     onSuggestCorrection: (pointCode) => navigation.navigate('Feedback', { pointCode }),
@@ -42,11 +43,19 @@ export function ViewerPanels({ panels, layout, onOpenPointTable }) {
     ),
   };
 
-  if (isWide) {
+  if (hasRail) {
     return (
       <>
-        {toolPanel && <DockedPanel side="left">{content[toolPanel]}</DockedPanel>}
-        {detailPanel && <DockedPanel side="right">{content[detailPanel]}</DockedPanel>}
+        {toolPanel && (
+          <DockedPanel side="left" margin={layout.margin}>
+            {content[toolPanel]}
+          </DockedPanel>
+        )}
+        {detailPanel && (
+          <DockedPanel side="right" margin={layout.margin}>
+            {content[detailPanel]}
+          </DockedPanel>
+        )}
       </>
     );
   }

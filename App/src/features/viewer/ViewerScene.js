@@ -6,10 +6,11 @@ import { getVisiblePointCodes } from '../../domain/atlas';
 import { AtlasScene } from '../../scene';
 import { StrokeLayer } from '../../scene/strokes/StrokeLayer';
 import { useServices } from '../../services/ServicesContext';
+import { getDrawnMeridianIds } from '../../store/viewerSlice';
 import { LiveStroke, useDrawing } from '../drawing';
 
 /** The 3D scene, showing what the store holds. Other props go to AtlasScene. */
-export function ViewerScene(sceneProps) {
+export function ViewerScene({ areStrokesHidden, ...sceneProps }) {
   const { t } = useTranslation('viewer');
   const showToast = useToast();
   const { viewportController } = useServices();
@@ -20,9 +21,8 @@ export function ViewerScene(sceneProps) {
   const { strokes, drawHandlers, liveStrokeRef } = useDrawing();
   const { selectedPointCode, highlightedMeridianId } = viewer;
 
-  // A highlighted meridian is drawn whether or not its layer is on.
   const meridianIds = useMemo(
-    () => [...new Set([...layers.meridianIds, highlightedMeridianId])].filter(Boolean),
+    () => getDrawnMeridianIds(layers.meridianIds, highlightedMeridianId),
     [layers.meridianIds, highlightedMeridianId],
   );
   const visiblePointCodes = useMemo(
@@ -48,7 +48,9 @@ export function ViewerScene(sceneProps) {
         onLowDetailFallback={() => showToast(t('lowDetail'))}
         {...sceneProps}
       >
-        {strokes.length > 0 && <StrokeLayer strokes={strokes} controller={viewportController} />}
+        {strokes.length > 0 && !areStrokesHidden && (
+          <StrokeLayer strokes={strokes} controller={viewportController} />
+        )}
       </AtlasScene>
       <LiveStroke ref={liveStrokeRef} />
     </>

@@ -1,15 +1,20 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, Dimensions } from 'react-native';
 import {
   PHONE_WINDOW,
   renderWithProviders,
   TABLET_WINDOW,
 } from '../../../test/renderWithProviders';
+import { createStroke } from '../../../test/createStroke';
 import { AtlasScene } from '../../scene';
+import { getMeridianCamera } from './cameras';
 import { ViewerScreen } from './ViewerScreen';
 
 // Jest has no GL context. The end-to-end tests cover the real scene.
 jest.mock('../../scene', () => ({ AtlasScene: jest.fn(() => null) }));
+
+const LANDSCAPE_PHONE_WINDOW = { width: 780, height: 360 };
+const PORTRAIT_TABLET_WINDOW = { width: 820, height: 1180 };
 
 const getSceneProps = () => AtlasScene.mock.lastCall[0];
 const pressControl = (role, name) => fireEvent.press(screen.getByRole(role, { name }));
@@ -19,6 +24,11 @@ function renderViewer({ window = TABLET_WINDOW, params, state } = {}) {
   const result = renderWithProviders(<ViewerScreen route={{ params }} />, { window, state });
   fireEvent(screen.getByTestId('viewer'), 'layout', { nativeEvent: { layout: window } });
   return result;
+}
+
+function resizeWindow(window) {
+  act(() => Dimensions.set({ window: { ...window, scale: 2, fontScale: 1 } }));
+  fireEvent(screen.getByTestId('viewer'), 'layout', { nativeEvent: { layout: window } });
 }
 
 test('shows four meridians on first launch', () => {
@@ -153,4 +163,110 @@ test('gives the passages a taller sheet on a phone', () => {
   pressControl('tab', 'Classics');
 
   expect(getSceneProps().insets.bottom).toBeGreaterThan(overviewInset);
+});
+
+test('keeps the tab of Point Detail after a rotation', () => {
+  renderViewer();
+  tapPoints(['SP6']);
+  pressControl('tab', 'Classics');
+
+  resizeWindow(PORTRAIT_TABLET_WINDOW);
+
+  expect(screen.getByRole('tab', { name: 'Classics' })).toBeSelected();
+});
+
+test('does not turn the docked layers into a drawer after a rotation', () => {
+  renderViewer();
+
+  resizeWindow(PORTRAIT_TABLET_WINDOW);
+
+  expect(screen.queryByText('All points')).not.toBeOnTheScreen();
+});
+
+test('docks Point Detail on a phone in landscape', () => {
+  renderViewer({ window: LANDSCAPE_PHONE_WINDOW });
+
+  tapPoints(['SP6']);
+
+  expect(screen.getByTestId('docked-panel')).toBeOnTheScreen();
+});
+
+test('closes the docked layers with the back button on a phone in landscape', () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  renderViewer({ window: LANDSCAPE_PHONE_WINDOW });
+  pressControl('button', 'Layers');
+
+  act(() => void addEventListener.mock.lastCall[1]());
+
+  expect(screen.queryByText('All points')).not.toBeOnTheScreen();
+});
+
+test('gives no hints while names are hidden', () => {
+  renderViewer({ state: { viewer: { areNamesHidden: true } } });
+
+  expect(getSceneProps().onHintsChange).toBeUndefined();
+});
+
+test('shows the names again from their status pill', () => {
+  renderViewer({ state: { viewer: { areNamesHidden: true } } });
+
+  pressControl('button', 'Show names');
+
+  expect(getSceneProps().areNamesHidden).toBe(false);
+});
+
+test('frames the trunk when see-through starts on a close-up of the ankle', () => {
+  const { viewportController } = renderViewer().services;
+  jest.spyOn(viewportController, 'getCamera').mockReturnValue({ target: [0.15, 0.1, 0], zoom: 6 });
+
+  pressControl('switch', 'See-through');
+
+  expect(viewportController.showRegion).toHaveBeenCalledWith('trunk');
+});
+
+test('frames a meridian when its course opens', () => {
+  const { services } = renderViewer({ state: { viewer: { highlightedMeridianId: 'BL' } } });
+
+  pressControl('button', 'Bladder · course');
+
+  expect(services.viewportController.setCamera).toHaveBeenCalledWith(getMeridianCamera('BL'));
+});
+
+test('closes the see-through panel when drawing starts on a phone', () => {
+  renderViewer({ window: PHONE_WINDOW });
+  pressControl('switch', 'See-through');
+
+  pressControl('switch', 'Draw');
+
+  expect(screen.queryByText('Skin opacity')).not.toBeOnTheScreen();
+});
+
+test('leaves the strokes out of the picture of a preset', () => {
+  renderViewer({ state: { drawing: { strokes: [createStroke('first')] } } });
+  expect(getSceneProps().children).toBeTruthy();
+
+  pressControl('button', 'Presets');
+
+  expect(getSceneProps().children).toBeFalsy();
+});
+
+test('centres the body in the picture of a view, whatever panel is open', () => {
+  renderViewer();
+
+  pressControl('button', 'Presets');
+
+  expect(getSceneProps().insets).toMatchObject({ left: 0, right: 0 });
+});
+
+test('keeps labels clear of the measured bottom controls', () => {
+  renderViewer({ window: PHONE_WINDOW });
+
+  fireEvent(screen.getByLabelText('Nearby points'), 'layout', {
+    nativeEvent: { layout: { height: 200 } },
+  });
+
+  const obstacleHeights = getSceneProps()
+    .labelObstacles.filter(({ y }) => y > 0)
+    .map(({ height }) => height);
+  expect(Math.max(...obstacleHeights)).toBeGreaterThan(200);
 });

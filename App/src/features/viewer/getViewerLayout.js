@@ -2,15 +2,17 @@ import { SPACING, TOUCH_TARGET_SIZE } from '../../theme';
 
 export const TOOL_PANEL_WIDTH = 304;
 export const DETAIL_PANEL_WIDTH = 360;
-/** The least width that docked panels leave for the model. */
+/** The least width that two docked panels leave for the model. */
 const MIN_MODEL_WIDTH = 380;
+/** In a narrower area, the controls would cover the model beside a detail panel. */
+const MIN_CONTROLS_WIDTH = 280;
+const MIN_DRAWING_TOOLS_WIDTH = 340;
 const MIN_CONTROL_ROW_WIDTH = 500;
 const MIN_VIEW_BAR_WIDTH = 760;
-const VIEW_BAR_WIDTH = 300;
 const CONTROL_PITCH = TOUCH_TARGET_SIZE + SPACING.sm;
 /** By the tab of Point Detail. Passages need more room than the model above them does. */
 const SHEET_HEIGHTS = {
-  overview: { fraction: 0.54, min: 250, max: 560 },
+  overview: { fraction: 0.56, min: 250, max: 560 },
   classics: { fraction: 0.76, min: 250, max: 820 },
 };
 const BOTTOM_PANEL_HEIGHT = { fraction: 0.45, min: 180, max: 440 };
@@ -24,12 +26,12 @@ export function canDockBothPanels(width) {
   return width - TOOL_PANEL_WIDTH - DETAIL_PANEL_WIDTH - 2 * SPACING.lg >= MIN_MODEL_WIDTH;
 }
 
-function getWideEdges({ safeArea, toolPanel, detailPanel }) {
+function getDockedEdges({ safeArea, toolPanel, detailPanel }, margin) {
   return {
     top: safeArea.top,
-    right: safeArea.right + (detailPanel ? DETAIL_PANEL_WIDTH + SPACING.lg : 0),
+    right: safeArea.right + (detailPanel ? DETAIL_PANEL_WIDTH + margin : 0),
     bottom: safeArea.bottom,
-    left: toolPanel ? TOOL_PANEL_WIDTH + SPACING.lg : 0,
+    left: toolPanel ? TOOL_PANEL_WIDTH + margin : 0,
   };
 }
 
@@ -45,19 +47,18 @@ function getNarrowEdges({ size, windowHeight, safeArea, toolPanel, detailPanel }
   return edges;
 }
 
-/** The controls that reach into the area where labels are drawn. */
-function getControlRects({ size, edges, margin, isCompact, hasViewBar }) {
-  const right = size.width - edges.right;
-  if (isCompact) {
-    const column = { y: edges.top, width: margin + CONTROL_PITCH };
-    return [
-      { ...column, x: edges.left, height: margin + 2 * CONTROL_PITCH },
-      { ...column, x: right - column.width, height: margin + 4 * CONTROL_PITCH },
-    ];
-  }
-  const width = margin + (hasViewBar ? VIEW_BAR_WIDTH : CONTROL_PITCH);
-  const height = margin + 2 * CONTROL_PITCH;
-  return [{ x: right - width, y: size.height - edges.bottom - height, width, height }];
+/** The two columns of compact controls, which reach into the area where labels are drawn. */
+function getControlColumnRects(size, edges, margin) {
+  const column = { y: edges.top, width: margin + CONTROL_PITCH };
+  return [
+    { ...column, x: edges.left, height: margin + 2 * CONTROL_PITCH },
+    { ...column, x: size.width - edges.right - column.width, height: margin + 4 * CONTROL_PITCH },
+  ];
+}
+
+/** The status pills, callouts and tools, which are stacked `height` dp high above the bottom edge. */
+function getBottomControlsRect(size, edges, height) {
+  return { x: 0, y: size.height - edges.bottom - height, width: size.width, height };
 }
 
 /**
@@ -65,19 +66,27 @@ function getControlRects({ size, edges, margin, isCompact, hasViewBar }) {
  * ('point', 'meridian' or null) are open. `edges` is what panels and system bars cover, in dp from
  * each side; `insets` adds the floating controls, and is what the camera keeps clear of.
  */
-export function getViewerLayout({ isWide, isDrawing, areHintsEnabled, pointTab, ...state }) {
-  const sheetHeight = scaleHeight(state.windowHeight, SHEET_HEIGHTS[pointTab]);
-  const edges = isWide ? getWideEdges(state) : getNarrowEdges(state, sheetHeight);
-  const margin = isWide ? SPACING.lg : SPACING.md;
-  const freeWidth = state.size.width - edges.left - edges.right;
-  const hasControls = isWide || state.detailPanel !== 'point';
-  const isCompact = freeWidth < MIN_CONTROL_ROW_WIDTH;
-  const hasViewBar = freeWidth >= MIN_VIEW_BAR_WIDTH;
-  const hasBottomPanel = !isWide && edges.bottom > 0;
+export function getViewerLayout(state) {
+  const { size, safeArea, hasRail, isShortWindow, toolPanel, detailPanel, isDrawing } = state;
+  const margin = hasRail && !isShortWindow ? SPACING.lg : SPACING.md;
+  const sheetHeight =
+    scaleHeight(state.windowHeight, SHEET_HEIGHTS[state.pointTab]) + safeArea.bottom;
+  const edges = hasRail ? getDockedEdges(state, margin) : getNarrowEdges(state, sheetHeight);
+  const freeWidth = size.width - edges.left - edges.right;
+  const hasControls = hasRail
+    ? !detailPanel || freeWidth >= MIN_CONTROLS_WIDTH
+    : detailPanel !== 'point';
+  const isCompact = isShortWindow || freeWidth < MIN_CONTROL_ROW_WIDTH;
+  const hasBottomPanel = !hasRail && edges.bottom > 0;
+  const hasBottomRow = !hasBottomPanel && !(isShortWindow && (toolPanel || detailPanel));
   const rowHeight = TOUCH_TARGET_SIZE + margin;
   const topHeight = hasControls && !isCompact ? rowHeight : 0;
   // The same row is kept for the hints and the drawing tools, so that the model does not shift.
-  const bottomHeight = hasBottomPanel ? 0 : rowHeight;
+  const bottomHeight = hasBottomRow ? rowHeight : 0;
+  const controlRects = [
+    getBottomControlsRect(size, edges, state.bottomControlsHeight + margin),
+    ...(isCompact ? getControlColumnRects(size, edges, margin) : []),
+  ];
 
   return {
     edges,
@@ -85,11 +94,11 @@ export function getViewerLayout({ isWide, isDrawing, areHintsEnabled, pointTab, 
     sheetHeight,
     hasControls,
     isCompact,
-    hasHints: areHintsEnabled && !isDrawing && !hasBottomPanel,
-    hasViewBar,
-    labelObstacles: hasControls
-      ? getControlRects({ size: state.size, edges, margin, isCompact, hasViewBar })
-      : [],
+    // A hint would give away a hidden name.
+    hasHints: state.areHintsEnabled && !state.areNamesHidden && !isDrawing && hasBottomRow,
+    hasDrawingTools: isDrawing && !hasBottomPanel && freeWidth >= MIN_DRAWING_TOOLS_WIDTH,
+    hasViewBar: freeWidth >= MIN_VIEW_BAR_WIDTH,
+    labelObstacles: hasControls ? controlRects : [],
     insets: { ...edges, top: edges.top + topHeight, bottom: edges.bottom + bottomHeight },
   };
 }

@@ -1,1 +1,2 @@
+export { useInitialCamera } from './useInitialCamera';
 export { ViewerScreen } from './ViewerScreen';

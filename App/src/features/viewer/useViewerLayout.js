@@ -2,15 +2,17 @@ import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
-import { useIsWideLayout } from '../../theme';
+import { useHasRail, useIsShortWindow } from '../../theme';
 import { getViewerLayout } from './getViewerLayout';
 
-export function useViewerLayout(size, { toolPanel, detailPanel, pointTab }) {
-  const isWide = useIsWideLayout();
+export function useViewerLayout(size, { toolPanel, detailPanel, pointTab }, bottomControlsHeight) {
+  const hasRail = useHasRail();
+  const isShortWindow = useIsShortWindow();
   const windowHeight = useWindowDimensions().height;
   const safeArea = useSafeAreaInsets();
   const isDrawing = useSelector((state) => state.drawing.isActive);
   const areHintsEnabled = useSelector((state) => state.settings.areHintsEnabled);
+  const areNamesHidden = useSelector((state) => state.viewer.areNamesHidden);
 
   return useMemo(
     () =>
@@ -18,23 +20,29 @@ export function useViewerLayout(size, { toolPanel, detailPanel, pointTab }) {
         size,
         windowHeight,
         safeArea,
-        isWide,
+        hasRail,
+        isShortWindow,
         toolPanel,
         detailPanel,
         pointTab,
+        bottomControlsHeight,
         isDrawing,
         areHintsEnabled,
+        areNamesHidden,
       }),
     [
       size,
       windowHeight,
       safeArea,
-      isWide,
+      hasRail,
+      isShortWindow,
       toolPanel,
       detailPanel,
       pointTab,
+      bottomControlsHeight,
       isDrawing,
       areHintsEnabled,
+      areNamesHidden,
     ],
   );
 }

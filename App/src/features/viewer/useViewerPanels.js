@@ -1,33 +1,32 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
-import { BackHandler, useWindowDimensions } from 'react-native';
+import { BackHandler } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useServices } from '../../services/ServicesContext';
 import { drawModeToggled } from '../../store/drawingSlice';
 import { seeThroughToggled } from '../../store/seeThroughSlice';
 import { meridianHighlighted, pointSelected } from '../../store/viewerSlice';
-import { useIsWideLayout } from '../../theme';
+import { useHasRail } from '../../theme';
+import { areOrgansInView, getMeridianCamera } from './cameras';
 import { canDockBothPanels } from './getViewerLayout';
 
-const MAX_WHOLE_BODY_ZOOM = 1.2;
+const excludeLayers = (tool) => (tool === 'layers' ? null : tool);
 
 /** Decides which panels of a viewer `width` dp wide are open, and returns the actions that change them. */
 export function useViewerPanels(width) {
   const dispatch = useDispatch();
   const { viewportController } = useServices();
-  const isWide = useIsWideLayout();
-  const windowWidth = useWindowDimensions().width;
+  const hasRail = useHasRail();
+  const hasRoomForBoth = hasRail && canDockBothPanels(width);
   const { selectedPointCode, highlightedMeridianId } = useSelector((state) => state.viewer);
   const isSeeThrough = useSelector((state) => state.seeThrough.isEnabled);
   const isDrawing = useSelector((state) => state.drawing.isActive);
-  const [requestedTool, setRequestedTool] = useState(
-    canDockBothPanels(windowWidth) ? 'layers' : null,
-  );
+  const [requestedTool, setRequestedTool] = useState(hasRoomForBoth ? 'layers' : null);
+  const [hadRail, setHadRail] = useState(hasRail);
   const [isMeridianRequested, setIsMeridianRequested] = useState(false);
   const [pointTab, setPointTab] = useState('overview');
   const [flight, setFlight] = useState(null);
 
-  const hasRoomForBoth = isWide && canDockBothPanels(width);
   const meridianPanel = isMeridianRequested && highlightedMeridianId ? 'meridian' : null;
   const detailPanel = selectedPointCode ? 'point' : meridianPanel;
   const isToolAvailable =
@@ -37,19 +36,26 @@ export function useViewerPanels(width) {
   // Point Detail opens on its first tab.
   if (!selectedPointCode && pointTab !== 'overview') setPointTab('overview');
 
+  // After a rotation, the docked layers would become a drawer over the model.
+  if (hasRail !== hadRail) {
+    setHadRail(hasRail);
+    if (!hasRail) setRequestedTool(excludeLayers);
+  }
+
   // An effect, so that the scene has the insets of the opened panel before the flight is planned.
   useEffect(() => {
     if (flight?.pointCode) viewportController.flyToPoint(flight.pointCode);
     if (flight?.region) viewportController.showRegion(flight.region);
+    if (flight?.camera) viewportController.setCamera(flight.camera);
   }, [flight, viewportController]);
 
   const selectPoint = useCallback(
     (pointCode) => {
       dispatch(pointSelected(pointCode));
       // The drawer would come back over the model when the sheet closes.
-      if (!isWide) setRequestedTool((tool) => (tool === 'layers' ? null : tool));
+      if (!hasRail) setRequestedTool(excludeLayers);
     },
-    [dispatch, isWide],
+    [dispatch, hasRail],
   );
 
   const flyToPoint = useCallback(
@@ -64,6 +70,7 @@ export function useViewerPanels(width) {
     selectPoint(null);
     dispatch(meridianHighlighted(meridianId));
     setIsMeridianRequested(true);
+    setFlight({ camera: getMeridianCamera(meridianId) });
   }
 
   function highlightMeridian(meridianId) {
@@ -87,16 +94,21 @@ export function useViewerPanels(width) {
     dispatch(seeThroughToggled());
     if (isSeeThrough) return;
     openTool('seeThrough');
-    // From the whole-body view, the organs are too small to tell apart.
-    if (viewportController.getCamera().zoom <= MAX_WHOLE_BODY_ZOOM) setFlight({ region: 'trunk' });
+    if (!areOrgansInView(viewportController.getCamera())) setFlight({ region: 'trunk' });
+  }
+
+  function toggleDrawing() {
+    dispatch(drawModeToggled());
+    // The drawing tools and a panel together would cover the model.
+    if (!isDrawing && !hasRoomForBoth) openTool(null);
   }
 
   const closeTool = () => setRequestedTool(null);
 
   function handleBackPress() {
     if (detailPanel) closeDetail();
-    else if (toolPanel && !isWide) closeTool();
-    else if (isDrawing) dispatch(drawModeToggled());
+    else if (toolPanel && !hasRoomForBoth) closeTool();
+    else if (isDrawing) toggleDrawing();
     else return false;
     return true;
   }
@@ -120,5 +132,6 @@ export function useViewerPanels(width) {
     openTool,
     closeTool,
     toggleSeeThrough,
+    toggleDrawing,
   };
 }

@@ -9,10 +9,12 @@ import {
   savedViewStored,
 } from '../savedViewsSlice';
 import { seeThroughRestored } from '../seeThroughSlice';
+import { getDrawnMeridianIds } from '../viewerSlice';
 import { readStrokes, readViews, removeView, writeMetadata, writeView } from './savedViewStorage';
 
-function getViewerFields({ layers, seeThrough }, viewportController) {
-  const { meridianIds, categories, areAllPointsVisible, pinnedPointCodes } = layers;
+function getViewerFields({ layers, seeThrough, viewer }, viewportController) {
+  const meridianIds = getDrawnMeridianIds(layers.meridianIds, viewer.highlightedMeridianId);
+  const { categories, areAllPointsVisible, pinnedPointCodes } = layers;
   const { isEnabled, skinOpacity, organIds, pathwayIds } = seeThrough;
   return {
     layers: { meridianIds, categories, areAllPointsVisible, pinnedPointCodes },

@@ -5,6 +5,7 @@ import storageFormat1 from '../../../test/fixtures/storageFormat1.json';
 import { createStore } from '../createStore';
 import { selectHasUnsavedStrokes, strokesAdded } from '../drawingSlice';
 import { selectSavedViews } from '../savedViewsSlice';
+import { meridianHighlighted } from '../viewerSlice';
 import {
   deleteView,
   duplicateView,
@@ -64,6 +65,15 @@ function failWritesAfter(services, successCount) {
 }
 
 const SAVED_LESSON = { title: 'Lesson', strokes: [first], hasImage: true };
+
+test('saves a highlighted meridian whose layer is off', async () => {
+  const store = await startApp(createFakeServices());
+  store.dispatch(meridianHighlighted('LU'));
+
+  await store.dispatch(saveView({ title: 'Lung', kind: 'preset' }));
+
+  expect(getViews(store)[0].layers.meridianIds).toContain('LU');
+});
 
 test('reopens a saved annotation after a restart', async () => {
   const { services } = await startAppWithLesson();
