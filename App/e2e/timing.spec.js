@@ -76,3 +76,27 @@ test("the device's time zone uses the offset of the chosen date", async ({ page 
   // China kept daylight saving in the summer of 1988.
   await expect(page.getByTestId('true-solar-time')).toHaveText('10:54');
 });
+
+test.describe('when daylight saving changes', () => {
+  test.use({ timezoneId: 'America/New_York' });
+
+  test('a typed time that occurs twice says how it is read', async ({ page }) => {
+    await page.goto('/timing');
+
+    await getField(page, 'Date').fill('2024-11-03');
+    await getField(page, 'Time').fill('1:30');
+
+    await expect(page.getByText(/show this time twice. It is read as UTC−4/)).toBeVisible();
+  });
+
+  test('tapping an hour in the repeated time selects that hour', async ({ page }) => {
+    await page.goto('/timing');
+    await getField(page, 'Date').fill('2024-11-03');
+    await getField(page, 'Time').fill('12:00');
+    const secondHour = page.getByTestId('hour-1').getByRole('radio');
+
+    await secondHour.tap();
+
+    await expect(secondHour).toBeChecked();
+  });
+});

@@ -6,6 +6,14 @@ import { Text } from './Text';
 
 const MULTILINE_MIN_HEIGHT = 140;
 
+/** For dates, times and signed numbers: the numeric keypads of iOS have no minus sign or colon. */
+export const NUMERIC_TEXT_PROPS = {
+  keyboardType: 'numbers-and-punctuation',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  returnKeyType: 'done',
+};
+
 /**
  * A text input with its `label` above, and `error` or `hint` and `counter` below.
  * With `isLabelHidden` the label is only the accessible name. Other props go to the TextInput.
@@ -17,8 +25,11 @@ export function TextField({
   hint,
   counter,
   icon,
+  leading,
   trailing,
   style,
+  frameStyle,
+  inputStyle,
   onFocus,
   onBlur,
   ...inputProps
@@ -35,7 +46,15 @@ export function TextField({
           {label}
         </Text>
       )}
-      <View style={[styles.frame, isFocused && styles.focused, error ? styles.invalid : null]}>
+      <View
+        style={[
+          styles.frame,
+          frameStyle,
+          isFocused && styles.focused,
+          error ? styles.invalid : null,
+        ]}
+      >
+        {leading}
         {icon && <Icon icon={icon} color="textSecondary" />}
         <TextInput
           aria-label={label}
@@ -51,7 +70,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[styles.input, inputProps.multiline && styles.multiline, inputStyle]}
           {...inputProps}
         />
         {trailing}
@@ -66,9 +85,11 @@ export function TextField({
           >
             {message}
           </Text>
-          <Text variant="footnote" color="textSecondary">
-            {counter}
-          </Text>
+          {counter ? (
+            <Text variant="footnote" color="textSecondary">
+              {counter}
+            </Text>
+          ) : null}
         </View>
       ) : null}
     </View>

@@ -18,22 +18,23 @@ import { IconButton } from '../IconButton';
 import { CalendarPicker } from './CalendarPicker';
 import { CompactField } from './CompactField';
 
-const TEXT_WIDTH = 124;
+const TEXT_WIDTHS = { full: 124, short: 88 };
 const DIALOG_WIDTH = 380;
 
 /**
  * A date that is typed or picked from a calendar. `value` is 'YYYY-MM-DD' or null.
  * While the typed text is invalid, the field shows why and calls `onChange(null)`.
- * `hasStepButtons` adds previous-day and next-day buttons.
+ * `hasStepButtons` adds previous-day and next-day buttons. With `dateStyle` 'short' the field
+ * starts at its least width, and `style` should let it grow.
  */
-export function DateField({ value, onChange, hasStepButtons = false, style }) {
+export function DateField({ value, onChange, hasStepButtons = false, dateStyle = 'full', style }) {
   const { t, i18n } = useTranslation('dateField');
   const [draft, setDraft] = useState(null);
   const [isCalendarVisible, setIsCalendarVisible] = useState(false);
 
   // A value set from outside replaces whatever was typed.
   const activeDraft = draft?.value === value ? draft : null;
-  const formattedValue = value === null ? '' : formatDate(value, i18n.language);
+  const formattedValue = value === null ? '' : formatDate(value, i18n.language, dateStyle);
   const error =
     activeDraft?.errorCode &&
     t(`error.${activeDraft.errorCode}`, {
@@ -85,7 +86,7 @@ export function DateField({ value, onChange, hasStepButtons = false, style }) {
         error={error}
         onChangeText={changeText}
         onBlur={discardValidDraft}
-        textWidth={TEXT_WIDTH}
+        textWidth={TEXT_WIDTHS[dateStyle]}
         controlsWidth={TOUCH_TARGET_SIZE * (hasStepButtons ? 3 : 1)}
         leading={
           <>

@@ -1,8 +1,11 @@
+import { replaceChineseNumerals } from './chineseNumerals';
+
 const MAX_TEXT_LENGTH = 64;
 
 function normalizeText(text) {
   return text
     .replace(/[º˚]/g, '°')
+    .replace(/[´`]/g, "'")
     .normalize('NFKC')
     .toLowerCase()
     .replace(/[\u200b-\u200f\u202a-\u202e]/g, '')
@@ -21,7 +24,7 @@ function normalizeText(text) {
 export function createParser(parseNormalizedText) {
   return function parseText(text) {
     if (text.trim().length > MAX_TEXT_LENGTH) return { errorCode: 'unrecognized' };
-    const normalizedText = normalizeText(text);
+    const normalizedText = replaceChineseNumerals(normalizeText(text));
     return normalizedText === '' ? { errorCode: 'empty' } : parseNormalizedText(normalizedText);
   };
 }

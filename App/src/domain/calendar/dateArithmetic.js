@@ -10,6 +10,8 @@ export const MS_PER_MINUTE = 60_000;
 export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
 export const MS_PER_DAY = 24 * MS_PER_HOUR;
 
+const DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[1-3]\d)$/;
+
 /** Returns the remainder in [0, divisor), also for a negative `dividend`. */
 export function modulo(dividend, divisor) {
   return ((dividend % divisor) + divisor) % divisor;
@@ -63,4 +65,11 @@ export function getDaysBetween(startDate, endDate) {
 
 export function isDateInRange(date) {
   return date >= MIN_DATE && date <= MAX_DATE;
+}
+
+/** Returns whether `date` has the form 'YYYY-MM-DD', exists in the calendar and is in range. */
+export function isSupportedDate(date) {
+  if (!DATE_PATTERN.test(date) || !isDateInRange(date)) return false;
+  const day = Number(date.slice(8));
+  return day <= getDaysInMonth(Number(date.slice(0, 4)), Number(date.slice(5, 7)));
 }

@@ -4,11 +4,23 @@ const MINUS_SIGN = '−';
 
 // Chinese dates are numeric, so moment needs no locale besides its built-in English.
 const DATE_PATTERNS = {
-  en: { full: 'D MMM YYYY', monthDay: 'D MMM', yearMonth: 'MMMM YYYY', month: 'MMM' },
-  zh: { full: 'YYYY年M月D日', monthDay: 'M月D日', yearMonth: 'YYYY年M月', month: 'M月' },
+  en: {
+    full: 'D MMM YYYY',
+    short: 'D MMM YYYY',
+    monthDay: 'D MMM',
+    yearMonth: 'MMMM YYYY',
+    month: 'MMM',
+  },
+  zh: {
+    full: 'YYYY年M月D日',
+    short: 'YYYY-MM-DD',
+    monthDay: 'M月D日',
+    yearMonth: 'YYYY年M月',
+    month: 'M月',
+  },
 };
 
-/** Formats a date or a local time. `style` is 'full', 'monthDay', 'yearMonth' or 'month'. */
+/** Formats a date or a local time. `style` is 'full', 'short', 'monthDay', 'yearMonth' or 'month'. */
 export function formatDate(date, language, style = 'full') {
   return moment.utc(date).format(DATE_PATTERNS[language][style]);
 }

@@ -25,7 +25,11 @@ describe('parseDate', () => {
     '20250110',
     '2025年1月10日',
     '2025年1月10号',
+    '二〇二五年一月十日',
+    '2025年1月10日 星期五',
+    '1月10日，2025年',
     '10 Jan 2025',
+    'Friday, 10th of January 2025',
     '10-JAN-2025',
     'January 10th, 2025',
     '２０２５－０１－１０',
@@ -45,6 +49,9 @@ describe('parseDate', () => {
   test.each([
     [' ', 'empty'],
     ['01/02/2025', 'ambiguous'],
+    ['农历2025年1月10日', 'lunar'],
+    ['13月1日2025', 'invalidMonth'],
+    ['2025年1年10日', 'unrecognized'],
     ['2025-02-30', 'invalidDay'],
     ['1900-02-29', 'invalidDay'],
     ['2025-13-01', 'invalidMonth'],
@@ -93,6 +100,12 @@ describe('parseTime', () => {
     ['下午3点半', '15:30:00'],
     ['9点5分', '09:05:00'],
     ['中午1点', '13:00:00'],
+    ['晚上1点', '01:00:00'],
+    ['晚上十一点三刻', '23:45:00'],
+    ['九点零五分', '09:05:00'],
+    ['9:05下午', '21:05:00'],
+    ['090530', '09:05:30'],
+    ['Noon', '12:00:00'],
   ])('reads %j as %s', (text, value) => {
     expect(parseTime(text)).toEqual({ value });
   });
@@ -100,7 +113,10 @@ describe('parseTime', () => {
   test.each([
     ['', 'empty'],
     ['24:00', 'invalidHour'],
-    ['13:00 am', 'invalidHour'],
+    ['13:00 am', 'hourOutsidePeriod'],
+    ['中午9点', 'hourOutsidePeriod'],
+    ['上午12:30', 'ambiguousNoon'],
+    ['12345', 'unrecognized'],
     ['9:60', 'invalidMinute'],
     ['9:5', 'unrecognized'],
     ['noonish', 'unrecognized'],
@@ -113,7 +129,10 @@ describe('parseLongitude', () => {
   test.each([
     ['116.4', 116.4],
     ['116,4', 116.4],
+    ['116. 4', 116.4],
     ['116.4E', 116.4],
+    ['经度：116.4', 116.4],
+    ['74 degrees west', -74],
     ['E 116.4', 116.4],
     ['116°24′', 116.4],
     ['116º 24\' 36" E', 116.41],
@@ -139,7 +158,10 @@ describe('parseLongitude', () => {
     ['-74E', 'conflictingSign'],
     ['116°60′', 'invalidMinute'],
     ['1e2', 'unrecognized'],
-    ['39.9, 116.4', 'unrecognized'],
+    ['39.9, 116.4', 'multipleValues'],
+    ['48.9 2.35', 'multipleValues'],
+    ['116.4°24′', 'multipleValues'],
+    ['一74', 'unrecognized'],
     ['Beijing', 'unrecognized'],
   ])('rejects %j as %s', (text, errorCode) => {
     expect(parseLongitude(text)).toEqual({ errorCode });
@@ -165,6 +187,9 @@ describe('parseUtcOffset', () => {
     ['+0800', 480],
     ['东八区', 480],
     ['西5区', -300],
+    ['北京时间', 480],
+    ['(GMT-03:30)', -210],
+    ['5h30', 330],
     ['5:45', 345],
     ['530', 330],
     ['5.5', 330],
@@ -182,6 +207,7 @@ describe('parseUtcOffset', () => {
     ['+15', 'outOfRange'],
     ['-13', 'outOfRange'],
     ['5.30', 'ambiguousFraction'],
+    ['116', 'ambiguousFraction'],
     ['5:75', 'invalidMinute'],
     ['CST', 'unrecognized'],
   ])('rejects %j as %s', (text, errorCode) => {

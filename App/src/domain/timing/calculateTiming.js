@@ -5,7 +5,7 @@ import {
   getSolarTermInstant,
   getSolarTermUncertaintyMs,
   getYearCycleIndex,
-  isDateInRange,
+  isSupportedDate,
   MAX_DATE,
   MAX_LONGITUDE,
   MIN_DATE,
@@ -32,14 +32,14 @@ function validateInput({ localDateTime, longitude, utcOffsetMinutes }, instant) 
   if (!Number.isFinite(utcOffsetMinutes)) {
     throw new RangeError(`utcOffsetMinutes must be a number, received ${utcOffsetMinutes}`);
   }
-  if (Number.isNaN(instant) || !isDateInRange(localDateTime.slice(0, 10))) {
+  if (Number.isNaN(instant) || !isSupportedDate(localDateTime.slice(0, 10))) {
     throw new RangeError(
-      `localDateTime must be in [${MIN_DATE}, ${MAX_DATE}], received ${localDateTime}`,
+      `localDateTime must be YYYY-MM-DDTHH:mm[:ss] on a date in [${MIN_DATE}, ${MAX_DATE}], received ${localDateTime}`,
     );
   }
-  if (!(Math.abs(longitude) <= MAX_LONGITUDE)) {
+  if (!Number.isFinite(longitude) || Math.abs(longitude) > MAX_LONGITUDE) {
     throw new RangeError(
-      `longitude must be in [-${MAX_LONGITUDE}, ${MAX_LONGITUDE}], received ${longitude}`,
+      `longitude must be a number in [-${MAX_LONGITUDE}, ${MAX_LONGITUDE}], received ${longitude}`,
     );
   }
 }

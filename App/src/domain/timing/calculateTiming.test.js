@@ -191,3 +191,12 @@ describe('calculateDaySchedule', () => {
     );
   });
 });
+
+test.each([
+  ['localDateTime', '2024-02-30T12:00'],
+  ['longitude', null],
+])('names %s in the error when it is %j', (name, value) => {
+  const input = { localDateTime: '2024-06-01T12:00', longitude: 116.4, utcOffsetMinutes: 480 };
+
+  expect(() => calculateTiming({ ...input, [name]: value })).toThrow(`${name} must be`);
+});

@@ -38,3 +38,14 @@ test.each([
 
   expect(evaluateInTimeZone(timeZone, expression)).toBe(expectedMinutes);
 });
+
+test.each([
+  ['2024-03-10T01:59', 1],
+  ['2024-03-10T02:30', 0],
+  ['2024-11-03T01:30', 2],
+  ['2024-11-03T02:00', 1],
+])('the clock in New York shows %s %d times', (localDateTime, expectedCount) => {
+  const expression = `calendar.countDeviceClockOccurrences('${localDateTime}')`;
+
+  expect(evaluateInTimeZone('America/New_York', expression)).toBe(expectedCount);
+});

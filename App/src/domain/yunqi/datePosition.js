@@ -1,4 +1,4 @@
-import { addDays, getDateParts } from '../calendar';
+import { addDays, getDateParts, isSupportedDate, MAX_DATE, MIN_DATE } from '../calendar';
 import {
   createLocalTime,
   createPeriods,
@@ -13,6 +13,9 @@ const TWO_YEAR_DAYS_AFTER_START = 15;
 
 /** Returns the one or two yunqi years to show for `date`, earlier year first. */
 export function getDisplayedYears(date, { utcOffsetMinutes } = {}) {
+  if (!isSupportedDate(date)) {
+    throw new RangeError(`date must be YYYY-MM-DD in [${MIN_DATE}, ${MAX_DATE}], received ${date}`);
+  }
   const { year } = getDateParts(date);
   if (date >= `${year}-${FIRST_TWO_YEAR_MONTH_DAY}`) return [year, year + 1];
   const startDate = createLocalTime(getYearStartInstant(year), utcOffsetMinutes).date;

@@ -73,3 +73,7 @@ test('ends the terms of a year with 小寒 of the next Gregorian year', () => {
     startTime: { date: '2027-01-05' },
   });
 });
+
+test.each(['2025-1-10', '2025-02-30', '3001-01-01'])('getDisplayedYears rejects %s', (date) => {
+  expect(() => getDisplayedYears(date, { utcOffsetMinutes: 480 })).toThrow(RangeError);
+});

@@ -4,20 +4,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, EntranceView, Notice, SwitchRow, Text, TextField } from '../../components';
+import { NUMERIC_TEXT_PROPS } from '../../components/TextField';
 import { formatLongitude, formatUtcOffset } from '../../domain/calendar';
 import { createStyles } from '../../theme';
 import { CityDialog } from './CityDialog';
 
 const MIN_FIELD_WIDTH = 220;
 const MAX_BUTTON_WIDTH = 400;
-
-// The numeric keypads have no minus sign on iOS. Android shows its full keyboard for this type.
-const SIGNED_INPUT_PROPS = {
-  keyboardType: 'numbers-and-punctuation',
-  autoCapitalize: 'none',
-  autoCorrect: false,
-  returnKeyType: 'done',
-};
 
 export function LocationPanel({ form, onClose }) {
   const styles = useStyles();
@@ -75,7 +68,7 @@ export function LocationPanel({ form, onClose }) {
         )}
         <View style={styles.fields}>
           <TextField
-            {...SIGNED_INPUT_PROPS}
+            {...NUMERIC_TEXT_PROPS}
             label={t('longitude.label')}
             placeholder={t('longitude.placeholder')}
             hint={getLongitudeHint()}
@@ -85,7 +78,7 @@ export function LocationPanel({ form, onClose }) {
             style={styles.field}
           />
           <TextField
-            {...SIGNED_INPUT_PROPS}
+            {...NUMERIC_TEXT_PROPS}
             label={t('utcOffset.label')}
             placeholder={t('utcOffset.placeholder')}
             hint={

@@ -1,17 +1,26 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Card, Notice, Text } from '../../components';
-import { formatDate, formatSignedInteger, formatTime } from '../../domain/calendar';
+import {
+  formatDate,
+  formatSignedInteger,
+  formatTime,
+  formatUtcOffset,
+} from '../../domain/calendar';
 import { createStyles } from '../../theme';
 import { useTermNames } from './useTermNames';
 
 const PILLAR_NAMES = ['year', 'month', 'day', 'hour'];
 const MIN_SECTION_WIDTH = 300;
 
-function useNotes({ countsAsNextDay, isNearHourBoundary, uncertainTerm, dayPillar }) {
+function useNotes(timing, clockOccurrenceCount) {
   const { t } = useTranslation('timing');
   const { getPairedName } = useTermNames();
+  const { countsAsNextDay, isNearHourBoundary, uncertainTerm, dayPillar } = timing;
+  const utcOffset = formatUtcOffset(timing.utcOffsetMinutes);
   return [
+    clockOccurrenceCount === 0 && t('note.skippedClockTime', { utcOffset }),
+    clockOccurrenceCount === 2 && t('note.repeatedClockTime', { utcOffset }),
     countsAsNextDay && t('note.nextDay', { dayPillar: getPairedName(dayPillar) }),
     isNearHourBoundary && t('note.hourBoundary'),
     uncertainTerm &&
@@ -22,11 +31,11 @@ function useNotes({ countsAsNextDay, isNearHourBoundary, uncertainTerm, dayPilla
   ].filter(Boolean);
 }
 
-export function SolarTimeCard({ timing, isEstimate }) {
+export function SolarTimeCard({ timing, isEstimate, clockOccurrenceCount }) {
   const styles = useStyles();
   const { t, i18n } = useTranslation('timing');
   const { hasPinyin, getPinyin } = useTermNames();
-  const notes = useNotes(timing);
+  const notes = useNotes(timing, clockOccurrenceCount);
   const { trueSolarTime, localDateTime } = timing;
   const solarDateText = formatDate(trueSolarTime, i18n.language);
   const isOnClockDate = solarDateText === formatDate(localDateTime, i18n.language);

@@ -58,7 +58,11 @@ export function TimingResult({ form, layout, onSelectPoint }) {
 
   return (
     <>
-      <SolarTimeCard timing={timing} isEstimate={location.longitude === null} />
+      <SolarTimeCard
+        timing={timing}
+        isEstimate={location.longitude === null}
+        clockOccurrenceCount={form.clockOccurrenceCount}
+      />
       <View style={styles.cards}>
         {METHOD_IDS.map((methodId) => (
           <MethodCard

@@ -1,5 +1,6 @@
 import Joi from 'joi';
 import {
+  countDeviceClockOccurrences,
   getDateParts,
   getDeviceStandardUtcOffsetMinutes,
   getDeviceUtcOffsetMinutes,
@@ -59,11 +60,14 @@ export function readLocation(locationFields) {
   return { longitude, standardUtcOffsetMinutes, getUtcOffsetMinutes, errorCodes, isValid };
 }
 
-/** Returns the date and time fields that show `instant` on the clock of `location`. */
+/**
+ * Returns the date and time fields that show `instant` on the clock of `location`. They keep the
+ * instant, which tells apart the two occurrences of a clock time when daylight saving ends.
+ */
 export function toDateTimeFields(instant, location) {
   const localDateTime = toLocalDateTime(instant, location.getUtcOffsetMinutes(instant));
   const [date, time] = localDateTime.split('T');
-  return { date, timeText: time.slice(0, 'HH:mm'.length) };
+  return { date, timeText: time.slice(0, 'HH:mm'.length), instant };
 }
 
 function estimateLongitude(location, date) {
@@ -75,6 +79,7 @@ function estimateLongitude(location, date) {
 /**
  * Reads the form. `values.dateTime` is null while it follows the clock, which reads `currentTime`.
  * `input` is the argument of calculateTiming, or null if any field is invalid.
+ * `clockOccurrenceCount` is 0 or 2 if a daylight saving change skips or repeats the typed time.
  */
 export function readTimingForm(values, currentTime) {
   const location = readLocation(values.location);
@@ -87,8 +92,12 @@ export function readTimingForm(values, currentTime) {
   const input = {
     localDateTime,
     longitude: location.longitude ?? estimateLongitude(location, parsedFields.date),
-    // The instant tells apart the two occurrences of a clock time when daylight saving ends.
-    utcOffsetMinutes: location.getUtcOffsetMinutes(values.dateTime ? localDateTime : currentTime),
+    utcOffsetMinutes: location.getUtcOffsetMinutes(dateTimeFields.instant ?? localDateTime),
   };
-  return { ...form, input };
+  const isTypedOnDeviceClock =
+    dateTimeFields.instant === undefined && location.standardUtcOffsetMinutes === null;
+  const clockOccurrenceCount = isTypedOnDeviceClock
+    ? countDeviceClockOccurrences(localDateTime)
+    : 1;
+  return { ...form, input, clockOccurrenceCount };
 }

@@ -37,6 +37,11 @@ export function useTimingForm() {
     setLocation({ ...values.location, ...changedFields });
   }
 
+  function editDateTime(changedFields) {
+    const { date, timeText } = form.dateTimeFields;
+    setFieldValue('dateTime', { date, timeText, ...changedFields });
+  }
+
   const forgetDeviceLongitude = useEffectEvent(() => {
     if (values.location.isFromDevice) editLocation({ longitudeText: '', isFromDevice: false });
   });
@@ -49,8 +54,8 @@ export function useTimingForm() {
     locationFields: values.location,
     isFollowingClock: values.dateTime === null,
     deviceLocation,
-    setDate: (date) => setFieldValue('dateTime', { ...form.dateTimeFields, date }),
-    setTimeText: (timeText) => setFieldValue('dateTime', { ...form.dateTimeFields, timeText }),
+    setDate: (date) => editDateTime({ date }),
+    setTimeText: (timeText) => editDateTime({ timeText }),
     setInstant: (instant) => setFieldValue('dateTime', toDateTimeFields(instant, form.location)),
     followClock: () => setFieldValue('dateTime', null),
     setLongitudeText: (longitudeText) =>
