@@ -1,22 +1,14 @@
 import { useMemo, useState } from 'react';
-import { useSelector } from 'react-redux';
-import { Text } from '../../components';
-import { formatUtcOffset, getDeviceUtcOffsetMinutes } from '../../domain/calendar';
 import { calculateYunqiYear, getDisplayedYears, isInPeriod } from '../../domain/yunqi';
-import { createStyles } from '../../theme';
 import { DerivationView } from './derivation/DerivationView';
 import { SixtyYearsView } from './sixty-years/SixtyYearsView';
-import { useYunqiText } from './useYunqiText';
+import { TimeZoneNote } from './TimeZoneNote';
 import { TransitionNotice } from './year/TransitionNotice';
 import { YearCards } from './year/YearCards';
 import { YearView } from './year/YearView';
 
 /** The body of the screen for a valid date. `view` is 'year', 'derivation' or 'sixtyYears'. */
 export function YunqiResults({ view, query, options, onChangeView, onChangeDate }) {
-  const styles = useStyles();
-  const { t } = useYunqiText();
-  const timeZone = useSelector((state) => state.yunqi.timeZone);
-
   // The year in effect is open until the user opens the other card for this date.
   const [openedCard, setOpenedCard] = useState(null);
   if (openedCard && openedCard.date !== query.date) setOpenedCard(null);
@@ -38,7 +30,6 @@ export function YunqiResults({ view, query, options, onChangeView, onChangeDate 
     return <SixtyYearsView key={openYear} openYear={openYear} onOpenYear={openCycleYear} />;
   }
 
-  const offset = formatUtcOffset(options.utcOffsetMinutes ?? getDeviceUtcOffsetMinutes(query.date));
   return (
     <>
       <YearCards
@@ -47,12 +38,12 @@ export function YunqiResults({ view, query, options, onChangeView, onChangeDate 
         openYear={openYear}
         onOpenYear={(year) => setOpenedCard({ date: query.date, year })}
       />
-      <Text variant="caption" color="textSecondary" style={styles.timeZoneNote}>
-        {t(`timeZoneNote.${timeZone}`, { offset })}
-      </Text>
       <TransitionNotice results={results} date={query.date} />
       {view === 'derivation' ? (
-        <DerivationView result={openResult} options={options} />
+        <>
+          <DerivationView result={openResult} options={options} />
+          <TimeZoneNote date={query.date} options={options} />
+        </>
       ) : (
         <YearView
           result={openResult}
@@ -65,7 +56,3 @@ export function YunqiResults({ view, query, options, onChangeView, onChangeDate 
     </>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  timeZoneNote: { marginVertical: -spacing.sm, paddingHorizontal: spacing.xs },
-}));

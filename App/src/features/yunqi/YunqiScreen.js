@@ -2,11 +2,12 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Button, EmptyState, IconButton, Screen, SegmentedControl } from '../../components';
+import { EmptyState, IconButton, Screen, SegmentedControl } from '../../components';
 import { DateField } from '../../components/DateField';
 import { createStyles, useIsWideLayout } from '../../theme';
 import { GlossaryProvider } from './glossary/GlossaryProvider';
 import { OptionsDialog } from './OptionsDialog';
+import { TodayButton } from './TodayButton';
 import { useScaledWindowWidth } from './useScaledWindowWidth';
 import { useYunqiDate } from './useYunqiDate';
 import { useYunqiText } from './useYunqiText';
@@ -14,16 +15,16 @@ import { YunqiResults } from './YunqiResults';
 
 const VIEWS = ['year', 'derivation', 'sixtyYears'];
 const MAX_CONTENT_WIDTH = 1400;
-const FULL_TITLE_MIN_WIDTH = 480;
-const VIEW_SWITCH_WIDTH = 290;
+const FULL_HEADER_MIN_WIDTH = 600;
+const VIEW_SWITCH_WIDTH = { wide: 290, min: 232 };
 
 export function YunqiScreen() {
   const styles = useStyles();
   const { t } = useYunqiText();
   const isWide = useIsWideLayout();
   const { fontScale } = useWindowDimensions();
-  const hasFullTitle = useScaledWindowWidth() >= FULL_TITLE_MIN_WIDTH;
-  const { options, query, setDate, resetToToday } = useYunqiDate();
+  const isCompact = useScaledWindowWidth() < FULL_HEADER_MIN_WIDTH;
+  const { options, query, today, setDate, resetToToday } = useYunqiDate();
   const [view, setView] = useState('year');
   const [areOptionsVisible, setAreOptionsVisible] = useState(false);
   const scrollRef = useRef(null);
@@ -39,34 +40,53 @@ export function YunqiScreen() {
       options={VIEWS.map((value) => ({ value, label: t(`view.${value}`) }))}
       value={view}
       onChange={changeView}
-      style={isWide ? { width: VIEW_SWITCH_WIDTH * fontScale } : styles.fullWidth}
+      style={
+        isWide
+          ? { width: VIEW_SWITCH_WIDTH.wide * fontScale }
+          : [styles.grow, { flexBasis: VIEW_SWITCH_WIDTH.min }]
+      }
     />
   );
-  const controls = (
-    <View style={[styles.controls, !isWide && styles.fullWidth]}>
-      {isWide && viewSwitch}
-      <DateField
-        value={query?.date ?? null}
-        onChange={setDate}
-        hasStepButtons={isWide}
-        style={!isWide && styles.narrowDateField}
+  const dateField = (
+    <DateField
+      value={query?.date ?? null}
+      onChange={setDate}
+      hasStepButtons={!isCompact}
+      dateStyle={isCompact ? 'short' : 'full'}
+      style={isCompact && styles.grow}
+    />
+  );
+  const buttons = (
+    <View style={[styles.buttons, isCompact && styles.compactButtons]}>
+      <TodayButton today={today} isCompact={isCompact} onPress={resetToToday} />
+      <IconButton
+        icon={SlidersHorizontal}
+        label={t('options.title')}
+        onPress={() => setAreOptionsVisible(true)}
       />
-      <View style={styles.buttons}>
-        <Button label={t('today')} onPress={resetToToday} />
-        <IconButton
-          icon={SlidersHorizontal}
-          label={t('options.title')}
-          onPress={() => setAreOptionsVisible(true)}
-        />
-      </View>
-      {!isWide && viewSwitch}
     </View>
+  );
+  // In a narrow window the date shares the title's row, which keeps the whole wheel in view.
+  const controls = isWide ? (
+    <View style={styles.controls}>
+      {viewSwitch}
+      {dateField}
+      {buttons}
+    </View>
+  ) : (
+    <>
+      {dateField}
+      <View style={[styles.controls, styles.secondRow]}>
+        {viewSwitch}
+        {buttons}
+      </View>
+    </>
   );
 
   return (
     <GlossaryProvider>
       <Screen
-        title={t(hasFullTitle ? 'title' : 'shortTitle')}
+        title={t(isCompact ? 'shortTitle' : 'title')}
         badge={t('common:forReference')}
         actions={controls}
         maxWidth={MAX_CONTENT_WIDTH}
@@ -104,6 +124,7 @@ const useStyles = createStyles(({ spacing }) => ({
     gap: spacing.sm,
   },
   buttons: { flexDirection: 'row', gap: spacing.sm },
-  fullWidth: { width: '100%' },
-  narrowDateField: { flexGrow: 1 },
+  compactButtons: { gap: 0, marginRight: -spacing.sm },
+  secondRow: { width: '100%', marginVertical: -spacing.xs },
+  grow: { flexGrow: 1 },
 }));

@@ -24,8 +24,9 @@ export function useYunqiDate() {
 
   return {
     options,
+    today: now.date,
     query: date && { date, instant: date === now.date ? now.instant : undefined },
-    setDate: setChosenDate,
+    setDate: (nextDate) => setChosenDate(nextDate === now.date ? TODAY : nextDate),
     resetToToday: () => setChosenDate(TODAY),
   };
 }

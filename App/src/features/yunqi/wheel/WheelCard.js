@@ -5,6 +5,7 @@ import { Card, IconButton, Text } from '../../../components';
 import { getStepIndices, getYearTerms, isInPeriod } from '../../../domain/yunqi';
 import { createStyles } from '../../../theme';
 import { useOpenGlossary } from '../glossary/GlossaryProvider';
+import { TimeZoneNote } from '../TimeZoneNote';
 import { useMeasuredWidth } from '../useMeasuredWidth';
 import { useYunqiText } from '../useYunqiText';
 import { WheelLegend } from './WheelLegend';
@@ -71,19 +72,23 @@ export function WheelCard({ result, options, query, stepIndices, onSelectStep, o
         stepIndices={shownIndices}
         columnCount={size >= ONE_ROW_LEGEND_MIN_WIDTH * fontScale ? 4 : 2}
       />
-      <Text variant="footnote" color="textSecondary">
-        {t('wheel.hint')}
-      </Text>
+      <View>
+        <Text variant="footnote" color="textSecondary">
+          {t('wheel.hint')}
+        </Text>
+        <TimeZoneNote date={query.date} options={options} />
+      </View>
     </Card>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  card: { flexGrow: 1, gap: spacing.sm },
+  card: { flexGrow: 1, gap: spacing.sm, paddingTop: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center' },
   titles: { flex: 1 },
   wheelRow: {
     alignItems: 'center',
+    marginTop: -spacing.xs,
     marginHorizontal: -spacing.md,
   },
   wheelFrame: { width: '100%', maxWidth: MAX_WHEEL_SIZE, aspectRatio: 1 },

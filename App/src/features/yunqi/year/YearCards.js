@@ -67,7 +67,7 @@ function CompactYearFacts({ result: { annualMovement, sitian, zaiquan } }) {
 
 function YearCard({ result, query, isPaired, isOpen, onOpen }) {
   const styles = useStyles();
-  const { t, isChinese, getPillarPinyin, formatDay, formatSpan } = useYunqiText();
+  const { isChinese, getPillarPinyin, formatSpan } = useYunqiText();
   const availableWidth = useScaledWindowWidth() / (isPaired ? 2 : 1);
   const isCompact = isPaired && availableWidth < FACT_ROWS_MIN_WIDTH;
   const Container = isPaired ? Touchable : View;
@@ -98,12 +98,9 @@ function YearCard({ result, query, isPaired, isOpen, onOpen }) {
       </View>
       {isCompact ? (
         <>
-          <Text variant="labelStrong">{result.year + pinyin}</Text>
-          <Text variant="caption" color="textSecondary">
-            {t('card.spanLines', {
-              start: formatDay(result.spanStart),
-              end: formatDay(result.spanEnd),
-            })}
+          {!isChinese && <Text variant="labelStrong">{result.year + pinyin}</Text>}
+          <Text variant="caption" color="textSecondary" style={styles.compactSpan}>
+            {formatSpan(result, 'short')}
           </Text>
           <CompactYearFacts result={result} />
         </>
@@ -155,7 +152,8 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  compactCard: { gap: spacing.xxs, padding: spacing.md },
+  compactCard: { gap: 0, padding: spacing.md, paddingTop: spacing.sm },
+  compactSpan: { marginRight: -spacing.sm },
   openCard: {
     borderColor: colors.accent,
     outlineWidth: 1,
@@ -172,7 +170,7 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
   titles: { flex: 1 },
   bands: {
     gap: spacing.xxs,
-    marginTop: spacing.xxs,
+    marginTop: spacing.xs,
     marginHorizontal: -spacing.xs,
     marginBottom: -spacing.xs,
     overflow: 'hidden',
