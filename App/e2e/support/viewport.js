@@ -22,13 +22,14 @@ export async function openViewer(page, query = '') {
 
 /** Runs `action`, which must move the camera, and waits until the camera has stopped again. */
 export async function moveCamera(page, action) {
-  const movement = await page.getByTestId('scene-labels').evaluateHandle((labels) => ({
-    started: new Promise((resolve) =>
-      new MutationObserver(resolve).observe(labels, { attributeFilter: ['aria-hidden'] }),
-    ),
-  }));
+  const movement = await page.getByTestId('scene-labels').evaluateHandle((labels) => {
+    const state = { hasStarted: false };
+    const observer = new MutationObserver(() => (state.hasStarted = true));
+    observer.observe(labels, { attributeFilter: ['aria-hidden'] });
+    return state;
+  });
   await action();
-  await movement.evaluate(({ started }) => started);
+  await page.waitForFunction(({ hasStarted }) => hasStarted, movement);
   await waitForScene(page);
 }
 
