@@ -17,7 +17,14 @@ function FailureReport({ onFailure }) {
 }
 
 /** One attempt to show the scene at `detailLevel`. Any error in it calls `onFailure()`. */
-function SceneAttempt({ detailLevel, viewport, insets, onFailure, ...sceneProps }) {
+function SceneAttempt({
+  detailLevel,
+  viewport,
+  insets,
+  onFailure,
+  onLowDetailFallback,
+  ...sceneProps
+}) {
   const [hasRendered, setHasRendered] = useState(false);
   const handleFirstFrame = useCallback(() => setHasRendered(true), []);
   const handleError = useCallback(
@@ -28,6 +35,11 @@ function SceneAttempt({ detailLevel, viewport, insets, onFailure, ...sceneProps 
     [detailLevel, onFailure],
   );
   const model = useSceneModel(detailLevel, handleError);
+
+  const reportFallback = useEffectEvent(() => onLowDetailFallback?.());
+  useEffect(() => {
+    if (hasRendered && detailLevel === 'low') reportFallback();
+  }, [hasRendered, detailLevel]);
 
   return (
     <ErrorBoundary renderFallback={() => <FailureReport onFailure={onFailure} />}>
@@ -48,9 +60,9 @@ function SceneAttempt({ detailLevel, viewport, insets, onFailure, ...sceneProps 
 /**
  * The 3D atlas. It fills its parent, and `children` render inside its Canvas. docs/rendering.md
  * lists the props. A GPU or memory failure switches to the low-detail meshes and calls
- * `onLowDetailFallback()`; a second failure shows an error with a retry button.
+ * `onLowDetailFallback()` once they show; a second failure gives an error with a retry button.
  */
-export function AtlasScene({ controller, insets = NO_INSETS, onLowDetailFallback, ...sceneProps }) {
+export function AtlasScene({ controller, insets = NO_INSETS, ...sceneProps }) {
   const [size, setSize] = useState(null);
   const [stage, setStage] = useState('full');
   const isMotionReduced = useIsMotionReduced();
@@ -63,10 +75,8 @@ export function AtlasScene({ controller, insets = NO_INSETS, onLowDetailFallback
   );
 
   const handleFailure = useCallback(() => setStage(FALLBACKS[stage]), [stage]);
-  const reportFallback = useEffectEvent(() => onLowDetailFallback?.());
 
   useEffect(() => {
-    if (stage === 'low') reportFallback();
     if (stage !== 'full') return undefined;
     const subscription = AppState.addEventListener('memoryWarning', handleFailure);
     // A platform that has no such event returns no subscription.

@@ -2,8 +2,8 @@ import { Vector3 } from 'three';
 import { createCameraRig } from './camera/createCameraRig';
 import {
   chooseNearerMarker,
+  frameGuide,
   frameMarker,
-  frameMarkerWith,
   frameRegion,
   frameSide,
   keepMarkerClear,
@@ -77,9 +77,9 @@ export function createViewportController() {
       if (pose) rig.flyTo(pose);
     },
 
-    flyToGuide(marker, positions) {
+    flyToGuide(marker, guide) {
       const view = rig.getFinalView();
-      const pose = frameMarkerWith(view, model, marker, positions);
+      const pose = frameGuide(view, model, marker, guide);
       // A flight hides the labels, even if it goes nowhere.
       if (!arePosesEqual(pose, view.pose)) rig.flyTo(pose);
     },

@@ -17,6 +17,7 @@ const METRES_PER_RADIAN = 0.25;
 const SAME_COST_TOLERANCE = 1e-4;
 const REVEAL_MARGIN_DP = 32;
 const MIN_KEPT_SCALE_RATIO = 0.75;
+const MAX_GUIDE_ZOOM_RATIO = 1.9;
 const GUIDE_MARGIN_RATIO = 1.35;
 
 /** Returns the marker of `markers` that takes the least camera movement; the left one on a tie. */
@@ -27,9 +28,12 @@ export function chooseNearerMarker(view, markers) {
   return markers.reduce((a, b) => (getCost(b) < getCost(a) - SAME_COST_TOLERANCE ? b : a));
 }
 
+function getMarkerZoom({ rect }, { extent }) {
+  return getFitZoom({ width: extent * POINT_FRAME_ASPECT_RATIO, height: extent }, rect);
+}
+
 export function frameMarker(view, model, marker) {
-  const frame = { width: marker.extent * POINT_FRAME_ASPECT_RATIO, height: marker.extent };
-  const fitZoom = getFitZoom(frame, view.rect);
+  const fitZoom = getMarkerZoom(view, marker);
   const centeredPose = clampPose({
     ...view.pose,
     target: marker.position,
@@ -46,15 +50,28 @@ export function frameMarker(view, model, marker) {
     : { ...centeredPose, azimuth: marker.azimuth, elevation: marker.elevation };
 }
 
-/** Frames `marker` as `frameMarker` does, zoomed out far enough to include `positions`. */
-export function frameMarkerWith(view, model, marker, positions) {
+/**
+ * Centres `marker` with its measurement guide. It moves in on a small guide, and moves out only as
+ * far as `essentialPositions` need.
+ */
+export function frameGuide(view, model, marker, { essentialPositions, allPositions }) {
   const pose = frameMarker(view, model, marker);
   const { right, up } = createView(pose, view.viewport);
-  const offsets = positions.map((position) => position.clone().sub(marker.position));
-  const getSpan = (axis) =>
-    2 * GUIDE_MARGIN_RATIO * Math.max(...offsets.map((offset) => Math.abs(offset.dot(axis))), 0);
-  const zoom = getFitZoom({ width: getSpan(right), height: getSpan(up) }, view.rect);
-  return clampPose({ ...pose, zoom: Math.min(pose.zoom, zoom) });
+
+  function getZoomToShow(positions) {
+    const offsets = positions.map((position) => position.clone().sub(marker.position));
+    const getSpan = (axis) =>
+      2 * GUIDE_MARGIN_RATIO * Math.max(...offsets.map((offset) => Math.abs(offset.dot(axis))), 0);
+    return getFitZoom({ width: getSpan(right), height: getSpan(up) }, view.rect);
+  }
+
+  const markerZoom = getMarkerZoom(view, marker);
+  const zoom = MathUtils.clamp(
+    getZoomToShow(allPositions),
+    markerZoom,
+    markerZoom * MAX_GUIDE_ZOOM_RATIO,
+  );
+  return clampPose({ ...pose, zoom: Math.min(zoom, getZoomToShow(essentialPositions)) });
 }
 
 export function frameRegion(view, { target, width, height, azimuth, elevation }) {

@@ -12,6 +12,10 @@ function createSite(position, normal, isMirrored) {
   };
 }
 
+function getPositions(sites) {
+  return sites.map(({ position }) => position);
+}
+
 function createPolyline(sites, styleName) {
   return {
     positions: sites.map(({ position }) => position.toArray()),
@@ -45,6 +49,7 @@ function createRuler({ path, normals, ticks, measuredRange, cun, fraction }, isM
   return {
     cun,
     fraction,
+    sites,
     measuredSites,
     polylines: [
       createPolyline(sites, 'ruler'),
@@ -56,7 +61,7 @@ function createRuler({ path, normals, ticks, measuredRange, cun, fraction }, isM
 
 /**
  * Turns one entry of guides.json into ribbon `polylines`, `notes` to label, and the
- * `framedPositions` that the camera should show, on the side given by `isMirrored`.
+ * positions for the camera to frame, on the side given by `isMirrored`.
  */
 export function createGuide(definition, { isMirrored, language, formatCun }) {
   const rulers = definition.rulers.map((ruler) => createRuler(ruler, isMirrored));
@@ -80,8 +85,10 @@ export function createGuide(definition, { isMirrored, language, formatCun }) {
       ...landmarks.map((site) => createPolyline([site], 'primaryMark')),
     ],
     notes: [...measurements, ...landmarks, ...levels],
-    framedPositions: [...rulers.flatMap(({ measuredSites }) => measuredSites), ...landmarks].map(
-      ({ position }) => position,
-    ),
+    essentialPositions: getPositions([
+      ...rulers.flatMap((ruler) => ruler.measuredSites),
+      ...landmarks,
+    ]),
+    allPositions: getPositions([...rulers.flatMap((ruler) => ruler.sites), ...marks]),
   };
 }

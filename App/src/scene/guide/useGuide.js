@@ -14,9 +14,7 @@ export function useGuide(controller, marker) {
     return createGuide(definition, { isMirrored: marker.isMirrored, language, formatCun });
   }, [marker, language, t]);
 
-  const flyToGuide = useEffectEvent(() =>
-    controller.scene.flyToGuide(marker, guide.framedPositions),
-  );
+  const flyToGuide = useEffectEvent(() => controller.scene.flyToGuide(marker, guide));
   const pointCode = marker?.code;
   useEffect(() => {
     if (pointCode) flyToGuide();
