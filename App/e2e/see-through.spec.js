@@ -8,13 +8,20 @@ import {
   getMedianPoint,
   tapControl,
 } from './support/seeThroughSteps.js';
-import { countScenePixels, editLayers, openViewer, readScenePixels } from './support/viewport.js';
+import {
+  countScenePixels,
+  editLayers,
+  openViewer,
+  readScenePixels,
+  waitForScene,
+} from './support/viewport.js';
 
 const BANNER_TEXT = 'Interpretations of the internal pathways differ.';
 /** Meridians that the first launch does not draw on the skin. */
 const PROBED_PATHWAY_IDS = ['LU', 'LR'];
 /** The translucent skin tints a pathway. */
 const PATHWAY_COLOR_TOLERANCE = 32;
+const MIN_ORGAN_BYTE_COUNT = 1_000_000;
 
 function countPathwayPixels(page, meridianId) {
   const { color } = readGeneratedJson('atlas.json').meridians.find(({ id }) => id === meridianId);
@@ -26,17 +33,28 @@ async function showAllPathways(page) {
   await tapControl(page, 'button', 'Show all');
 }
 
+const readCounters = (page) => page.evaluate(() => globalThis.counters);
+
+/** An instrumented page draws no usable pixels, so this waits for the organs' buffers instead. */
+async function loadOrgans(page) {
+  const { allocatedByteCount } = await readCounters(page);
+  await tapControl(page, 'switch', 'See-through');
+  await expect
+    .poll(async () => (await readCounters(page)).allocatedByteCount)
+    .toBeGreaterThan(allocatedByteCount + MIN_ORGAN_BYTE_COUNT);
+  await waitForScene(page);
+}
+
 /** Returns by how much each WebGL counter grows while the slider is tapped at `fraction`. */
 async function countDuringSliderTap(page, fraction) {
-  const readCounters = () => page.evaluate(() => globalThis.counters);
   const slider = page.getByRole('slider', { name: 'Skin opacity' });
   const { width, height } = await slider.boundingBox();
-  const before = await readCounters();
+  const before = await readCounters(page);
   await slider.tap({ position: { x: width * fraction, y: height / 2 } });
   await expect
-    .poll(async () => (await readCounters()).frameCount)
+    .poll(async () => (await readCounters(page)).frameCount)
     .toBeGreaterThan(before.frameCount);
-  const after = await readCounters();
+  const after = await readCounters(page);
   return Object.fromEntries(Object.keys(after).map((name) => [name, after[name] - before[name]]));
 }
 
@@ -90,7 +108,7 @@ test('with everything on, a frame is within budget and the slider rebuilds no ge
     await tapControl(page, 'button', 'Show all');
     await tapControl(page, 'switch', 'All points');
   });
-  await enableSeeThrough(page);
+  await loadOrgans(page);
   await tapControl(page, 'button', 'Show all');
   await showAllPathways(page);
 

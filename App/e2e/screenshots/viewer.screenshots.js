@@ -25,6 +25,12 @@ test('overflow menu', async ({ page, t, capture }) => {
   await capture('viewer-menu');
 });
 
+test('hidden names', async ({ page, t, capture }) => {
+  await page.getByRole('button', { name: t('viewer:toolbar.more') }).tap();
+  await page.getByRole('checkbox', { name: t('viewer:toolbar.hideNames') }).tap();
+  await capture('viewer-names-hidden');
+});
+
 test('selected point', async ({ page, capture }) => {
   await page.goto('/atlas?pointCode=SP6');
   await page.getByTestId('scene-label-selected').waitFor();

@@ -24,7 +24,9 @@ export function EmptyState({ icon, title, message, actionLabel, onAction, style 
           {message}
         </Text>
       )}
-      {onAction && <Button label={actionLabel} variant="primary" onPress={onAction} />}
+      {onAction && (
+        <Button label={actionLabel} variant="primary" onPress={onAction} style={styles.action} />
+      )}
     </View>
   );
 }
@@ -42,5 +44,6 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.surfaceVariant,
   },
+  action: { marginTop: spacing.sm },
   text: { maxWidth: MAX_TEXT_WIDTH, textAlign: 'center' },
 }));

@@ -2,24 +2,15 @@ import Check from 'lucide-react-native/icons/check';
 import { useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles, SHADOWS, SPACING } from '../theme';
+import { createStyles, SHADOWS, SPACING, TOUCH_TARGET_SIZE } from '../theme';
+import { getMenuFrame, MENU_WIDTH } from './getMenuFrame';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { Overlay } from './Overlay';
 import { useActionAfterHide } from './useActionAfterHide';
 
-const MENU_WIDTH = 248;
-
-/** Aligns the menu with the right edge of `anchor`, on the side that has more room. */
-function getMenuPosition(anchor, window, insets) {
-  const left = Math.max(insets.left + SPACING.sm, anchor.x + anchor.width - MENU_WIDTH);
-  if (anchor.y < window.height / 2) {
-    const top = anchor.y + anchor.height + SPACING.sm;
-    return { left, top, maxHeight: window.height - top - insets.bottom - SPACING.sm };
-  }
-  const bottom = window.height - anchor.y + SPACING.sm;
-  return { left, bottom, maxHeight: window.height - bottom - insets.top - SPACING.sm };
-}
+/** Its padding and border. */
+const MENU_CHROME_HEIGHT = 2 * (SPACING.sm + 1);
 
 /**
  * `renderTrigger(openMenu)` draws the control that opens the menu. `items` is
@@ -27,13 +18,15 @@ function getMenuPosition(anchor, window, insets) {
  */
 export function Menu({ items, renderTrigger }) {
   const styles = useStyles();
-  const window = useWindowDimensions();
+  const windowHeight = useWindowDimensions().height;
   const insets = useSafeAreaInsets();
   const triggerRef = useRef(null);
   const [isVisible, setIsVisible] = useState(false);
   const [anchor, setAnchor] = useState(null);
   const closeMenu = () => setIsVisible(false);
   const { closeThen, runPendingAction } = useActionAfterHide(closeMenu);
+  const height = items.length * TOUCH_TARGET_SIZE + MENU_CHROME_HEIGHT;
+  const frame = anchor && getMenuFrame({ anchor, height, windowHeight, insets });
 
   function openMenu() {
     triggerRef.current.measure((_x, _y, width, height, x, y) => setAnchor({ x, y, width, height }));
@@ -49,7 +42,7 @@ export function Menu({ items, renderTrigger }) {
         onHidden={runPendingAction}
         scrimOpacity={0.15}
       >
-        <View role="menu" style={[styles.menu, anchor && getMenuPosition(anchor, window, insets)]}>
+        <View role="menu" style={[styles.menu, frame]}>
           <ScrollView contentContainerStyle={styles.content}>
             {items.map(({ label, icon, onPress, isChecked, isDestructive }) => (
               <ListRow

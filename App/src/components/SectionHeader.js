@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { createStyles } from '../theme';
 import { Text } from './Text';
 
+/** `trailing` follows the title, below it if it does not fit. */
 export function SectionHeader({ title, trailing, style }) {
   const styles = useStyles();
   return (
@@ -15,6 +16,12 @@ export function SectionHeader({ title, trailing, style }) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: spacing.sm,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
 }));

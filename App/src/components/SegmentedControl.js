@@ -1,12 +1,12 @@
-import { useWindowDimensions, View } from 'react-native';
-import { createStyles, SHADOWS, TOUCH_TARGET_SIZE } from '../theme';
+import { View } from 'react-native';
+import { createStyles, SHADOWS, TOUCH_TARGET_SIZE, useFontScale } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** `options` is `[{ value, label }]`; `label` names the whole control for screen readers. */
 export function SegmentedControl({ label, options, value, onChange, style }) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <View role="tablist" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {

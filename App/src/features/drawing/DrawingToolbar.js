@@ -70,17 +70,19 @@ export function DrawingToolbar({ onSave }) {
               isDisabled={strokes.length === 0}
               onPress={() => dispatch(strokesCleared())}
             />
-            <Button
-              variant="text"
-              label={t('common:done')}
-              onPress={() => dispatch(drawModeToggled())}
-            />
-            <Button
-              variant="primary"
-              label={t('common:save')}
-              isDisabled={strokes.length === 0}
-              onPress={onSave}
-            />
+            <View style={styles.actions}>
+              <Button
+                variant="text"
+                label={t('common:done')}
+                onPress={() => dispatch(drawModeToggled())}
+              />
+              <Button
+                variant="primary"
+                label={t('common:save')}
+                isDisabled={strokes.length === 0}
+                onPress={onSave}
+              />
+            </View>
           </View>
         </View>
       </FloatingBar>
@@ -93,6 +95,7 @@ const useStyles = createStyles(({ spacing, radii }) => ({
   bar: { alignItems: 'stretch', padding: spacing.xs, borderRadius: radii.lg },
   instruction: { padding: spacing.xs, textAlign: 'center' },
   rows: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
+  actions: { flexGrow: 1, flexDirection: 'row', justifyContent: 'flex-end', gap: spacing.xs },
   row: {
     flexGrow: 1,
     maxWidth: '100%',

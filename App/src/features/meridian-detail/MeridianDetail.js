@@ -41,6 +41,6 @@ export function MeridianDetail({ meridianId, onClose, onSelectPoint, onSelectMer
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  panel: { flex: 1, gap: spacing.sm, paddingTop: spacing.md },
+  panel: { flex: 1, paddingTop: spacing.md },
   content: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
 }));

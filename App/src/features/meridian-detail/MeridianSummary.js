@@ -10,6 +10,7 @@ import {
   SectionHeader,
   Text,
 } from '../../components';
+import { DetailSubtitle } from '../../components/DetailHeader';
 import { ElementChip } from '../../components/ElementChip';
 import { MeridianChip } from '../../components/MeridianChip';
 import { PointListItem } from '../../components/PointListItem';
@@ -28,6 +29,7 @@ export function MeridianSummary({ meridian, hasOwnPoints, onSelectPoint, onSelec
 
   return (
     <View style={styles.summary}>
+      <DetailSubtitle record={meridian} />
       <ChipGroup>
         <Chip
           label={t(`polarity.${meridian.polarity}`)}

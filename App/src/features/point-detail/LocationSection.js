@@ -21,9 +21,7 @@ function MeasurementSwitch() {
       style={styles.switch}
     >
       <Icon icon={Ruler} size="sm" />
-      <Text variant="label" style={styles.switchLabel}>
-        {t('showMeasurement')}
-      </Text>
+      <Text variant="label">{t('showMeasurement')}</Text>
       <Switch value={isMeasurementVisible} />
     </Touchable>
   );
@@ -63,12 +61,10 @@ const useStyles = createStyles(({ spacing }) => ({
   header: { minHeight: TOUCH_TARGET_SIZE },
   switch: {
     minHeight: TOUCH_TARGET_SIZE,
-    maxWidth: '68%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
   },
-  switchLabel: { flexShrink: 1 },
   note: { marginTop: spacing.xs },
   button: { marginTop: spacing.md },
 }));

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { IconButton, SegmentedControl } from '../../components';
-import { DetailHeader } from '../../components/DetailHeader';
+import { DetailHeader, DetailSubtitle } from '../../components/DetailHeader';
 import { getPoint } from '../../domain/atlas';
 import { pointPinToggled } from '../../store/layersSlice';
 import { pointViewed } from '../../store/searchSlice';
@@ -78,6 +78,7 @@ export function PointDetail({
         actions={<PinButton pointCode={pointCode} />}
         onClose={onClose}
       />
+      <DetailSubtitle record={point} style={styles.subtitle} />
       <View style={[styles.tabRow, isCompact && styles.compactTabRow]}>
         <SegmentedControl
           label={t('tabs')}
@@ -109,6 +110,7 @@ const useStyles = createStyles(({ spacing }) => ({
   panel: { flex: 1 },
   dockedPanel: { paddingTop: spacing.lg },
   shortDockedPanel: { paddingTop: spacing.xs },
+  subtitle: { paddingHorizontal: spacing.xl },
   tabRow: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -116,5 +118,5 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,
   },
-  compactTabRow: { paddingTop: spacing.xs, paddingRight: spacing.sm },
+  compactTabRow: { paddingTop: spacing.sm, paddingRight: spacing.sm },
 }));

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Animated, ScrollView, View } from 'react-native';
 import { MeridianSwatch, Text } from '../../components';
 import { getMeridians, getServingPoint } from '../../domain/atlas';
-import { createStyles, MAX_FONT_SCALE } from '../../theme';
+import { createStyles, useFontScale } from '../../theme';
 import { PointCell } from './PointCell';
 
 const FIVE_SHU_TYPES = ['well', 'spring', 'stream', 'river', 'sea'];
@@ -14,20 +14,19 @@ const COLUMN_WIDTH = 94;
 /** A row whose first cell stays in view, by moving with the horizontal offset `scrollX`. */
 function TableRow({ scrollX, heading, renderCell }) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
-  const scale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   return (
     <View role="row" style={styles.row}>
       <Animated.View
         style={[
           styles.rowHeading,
-          { width: HEADING_WIDTH * scale, transform: [{ translateX: scrollX }] },
+          { width: HEADING_WIDTH * fontScale, transform: [{ translateX: scrollX }] },
         ]}
       >
         {heading}
       </Animated.View>
       {COLUMN_TYPES.map((type) => (
-        <View key={type} style={[styles.cell, { width: COLUMN_WIDTH * scale }]}>
+        <View key={type} style={[styles.cell, { width: COLUMN_WIDTH * fontScale }]}>
           {renderCell(type)}
         </View>
       ))}

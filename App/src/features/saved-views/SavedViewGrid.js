@@ -2,10 +2,12 @@ import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScreenGutter } from '../../components';
-import { createStyles, SPACING } from '../../theme';
+import { createStyles, SPACING, useIsShortWindow } from '../../theme';
 import { SavedViewCard } from './SavedViewCard';
 
 const MAX_CARD_WIDTH = 280;
+/** Leaves room for a whole card on a phone in landscape. */
+const SHORT_WINDOW_MAX_CARD_WIDTH = 200;
 const MIN_COLUMN_COUNT = 2;
 const GAP = SPACING.md;
 
@@ -15,7 +17,8 @@ export function SavedViewGrid({ views, ...cardProps }) {
   const insets = useSafeAreaInsets();
   const [width, setWidth] = useState(0);
   const contentWidth = width - 2 * gutter;
-  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.ceil(contentWidth / MAX_CARD_WIDTH));
+  const maxCardWidth = useIsShortWindow() ? SHORT_WINDOW_MAX_CARD_WIDTH : MAX_CARD_WIDTH;
+  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.ceil(contentWidth / maxCardWidth));
   const cardWidth = (contentWidth - GAP * (columnCount - 1)) / columnCount;
 
   return (

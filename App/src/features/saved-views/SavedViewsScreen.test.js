@@ -38,6 +38,12 @@ test('shows the empty state', async () => {
   expect(screen.getByText('No saved views yet. Use Save in the viewer.')).toBeOnTheScreen();
 });
 
+test('dates a view of this year without the year', async () => {
+  await renderScreenWithLesson();
+
+  expect(screen.getByText(/^Annotation · \d+ [A-Za-z]+$/)).toBeOnTheScreen();
+});
+
 test('loads again when the user retries after a read failure', async () => {
   const getAllKeys = jest.fn().mockRejectedValueOnce(new Error('locked')).mockResolvedValue([]);
   await renderScreen({ storage: { ...createFakeStorage(), getAllKeys } });

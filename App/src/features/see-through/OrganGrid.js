@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { organToggled } from '../../store/seeThroughSlice';
-import { createStyles, MAX_FONT_SCALE } from '../../theme';
+import { createStyles, useFontScale } from '../../theme';
 import { OrganTile } from './OrganTile';
 
 /** Fits the longest word, "Gallbladder", at a font scale of 1. */
@@ -15,7 +15,7 @@ export function OrganGrid({ organs }) {
   const styles = useStyles();
   const dispatch = useDispatch();
   const organIds = useSelector((state) => state.seeThrough.organIds);
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const [width, setWidth] = useState(INITIAL_WIDTH);
   const columnCount = Math.min(Math.floor(width / (MIN_TILE_WIDTH * fontScale)), MAX_COLUMN_COUNT);
   const tileWidth = Math.floor(width / Math.max(columnCount, 1));

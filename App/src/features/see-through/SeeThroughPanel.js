@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView } from 'react-native';
 import { PanelHeader, SegmentedControl } from '../../components';
-import { createStyles, useHasRail } from '../../theme';
+import { createStyles, useFontScale, useHasRail } from '../../theme';
 import { OrganSwitches } from './OrganSwitches';
 import { PathwaySwitches } from './PathwaySwitches';
 import { SkinOpacitySlider } from './SkinOpacitySlider';
@@ -15,9 +15,9 @@ export function SeeThroughPanel({ onClose }) {
   const { t } = useTranslation('seeThrough');
   const [tab, setTab] = useState(TABS[0]);
   const hasRail = useHasRail();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   // The bottom panel of a narrow window is short, so the tabs share the title row if they fit.
-  const areTabsInHeader = !hasRail && fontScale <= 1;
+  const areTabsInHeader = !hasRail && fontScale === 1;
 
   const tabs = (
     <SegmentedControl

@@ -7,10 +7,15 @@ import { categoryToggled } from '../../store/layersSlice';
 import { PointGroup } from './PointGroup';
 
 /** The category chips, and the points of each active category. */
-export function CategoryFilter({ onSelectPoint }) {
+export function CategoryFilter({ onEnable, onSelectPoint }) {
   const { t } = useTranslation('viewer');
   const dispatch = useDispatch();
   const activeTypes = useSelector((state) => state.layers.categories);
+
+  function toggleCategory(type) {
+    dispatch(categoryToggled(type));
+    if (!activeTypes.includes(type)) onEnable();
+  }
 
   return (
     <>
@@ -22,7 +27,7 @@ export function CategoryFilter({ onSelectPoint }) {
               key={type}
               label={t(`atlas:category.${type}`)}
               isSelected={activeTypes.includes(type)}
-              onPress={() => dispatch(categoryToggled(type))}
+              onPress={() => toggleCategory(type)}
             />
           ))}
         </ChipGroup>

@@ -12,7 +12,13 @@ import { CategoryFilter } from './CategoryFilter';
 import { MeridianToggles } from './MeridianToggles';
 import { PointGroup } from './PointGroup';
 
-export function LayersPanel({ onClose, onSelectPoint, onSelectMeridian, onOpenPointTable }) {
+export function LayersPanel({
+  onClose,
+  onSelectPoint,
+  onSelectMeridian,
+  onEnableCategory,
+  onOpenPointTable,
+}) {
   const styles = useStyles();
   const { t } = useTranslation('viewer');
   const dispatch = useDispatch();
@@ -45,7 +51,7 @@ export function LayersPanel({ onClose, onSelectPoint, onSelectMeridian, onOpenPo
         </View>
         <MeridianToggles kind="regular" />
         <MeridianToggles kind="extraordinary" />
-        <CategoryFilter onSelectPoint={onSelectPoint} />
+        <CategoryFilter onEnable={onEnableCategory} onSelectPoint={onSelectPoint} />
         {pinnedPointCodes.length > 0 && (
           <PointGroup
             title={t('layers.pinned')}

@@ -4,7 +4,10 @@ import { useDispatch, useSelector } from 'react-redux';
 import { MeridianSwatch, SectionHeader, Text, Touchable } from '../../components';
 import { getMeridians } from '../../domain/atlas';
 import { meridianToggled } from '../../store/layersSlice';
-import { createStyles, TOUCH_TARGET_SIZE } from '../../theme';
+import { createStyles, TOUCH_TARGET_SIZE, useFontScale } from '../../theme';
+
+/** Fits the longest word, "Pericardium", at a font scale of 1. */
+const MIN_TOGGLE_WIDTH = 116;
 
 /** The toggles of the meridians whose `kind` is 'regular' or 'extraordinary'. */
 export function MeridianToggles({ kind }) {
@@ -12,6 +15,7 @@ export function MeridianToggles({ kind }) {
   const { t } = useTranslation('viewer');
   const dispatch = useDispatch();
   const enabledIds = useSelector((state) => state.layers.meridianIds);
+  const flexBasis = MIN_TOGGLE_WIDTH * useFontScale();
   const meridians = getMeridians().filter((meridian) => meridian.kind === kind);
   const enabledCount = meridians.filter(({ id }) => enabledIds.includes(id)).length;
 
@@ -34,7 +38,7 @@ export function MeridianToggles({ kind }) {
               role="checkbox"
               aria-checked={isEnabled}
               onPress={() => dispatch(meridianToggled(id))}
-              style={[styles.toggle, isEnabled && styles.enabled]}
+              style={[styles.toggle, { flexBasis }, isEnabled && styles.enabled]}
             >
               <MeridianSwatch color={color} />
               <Text
@@ -56,7 +60,6 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
   section: { gap: spacing.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   toggle: {
-    flexBasis: '45%',
     flexGrow: 1,
     minHeight: TOUCH_TARGET_SIZE,
     flexDirection: 'row',

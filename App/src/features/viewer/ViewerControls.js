@@ -38,7 +38,7 @@ export function ViewerControls({
           <View style={styles.messages}>
             <ReferenceBanner />
             {callout}
-            <StatusPills panels={panels} />
+            {!(isCompact && hasDrawingTools) && <StatusPills panels={panels} />}
           </View>
           {!isCompact && <CameraViews isCompact={!hasViewBar} />}
         </View>

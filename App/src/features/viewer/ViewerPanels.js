@@ -29,6 +29,7 @@ export function ViewerPanels({ panels, layout, onOpenPointTable }) {
         onClose={panels.closeTool}
         onSelectPoint={panels.flyToPoint}
         onSelectMeridian={panels.openMeridian}
+        onEnableCategory={panels.revealLimbs}
         onOpenPointTable={onOpenPointTable}
       />
     ),

@@ -7,7 +7,7 @@ import {
 } from '../../../test/renderWithProviders';
 import { createStroke } from '../../../test/createStroke';
 import { AtlasScene } from '../../scene';
-import { getMeridianCamera } from './cameras';
+import { getMeridianCamera, UPPER_BODY_CAMERA } from './cameras';
 import { ViewerScreen } from './ViewerScreen';
 
 // Jest has no GL context. The end-to-end tests cover the real scene.
@@ -269,4 +269,22 @@ test('keeps labels clear of the measured bottom controls', () => {
     .labelObstacles.filter(({ y }) => y > 0)
     .map(({ height }) => height);
   expect(Math.max(...obstacleHeights)).toBeGreaterThan(200);
+});
+
+test('leaves the model free of status pills while drawing on a phone', () => {
+  renderViewer({ window: PHONE_WINDOW, state: { seeThrough: { isEnabled: true } } });
+
+  pressControl('switch', 'Draw');
+
+  expect(screen.queryByText('Organs and pathways')).not.toBeOnTheScreen();
+});
+
+test('widens the first view of a phone to the whole body for a category', () => {
+  const { viewportController } = renderViewer({ window: PHONE_WINDOW }).services;
+  jest.spyOn(viewportController, 'getCamera').mockReturnValue(UPPER_BODY_CAMERA);
+  pressControl('button', 'Layers');
+
+  pressControl('checkbox', 'Source');
+
+  expect(viewportController.setCamera).toHaveBeenCalledWith(expect.objectContaining({ zoom: 1 }));
 });

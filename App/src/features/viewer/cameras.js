@@ -2,7 +2,7 @@
 import { Box3, MathUtils, Vector3 } from 'three';
 import { getMeridian, getPoint } from '../../domain/atlas';
 import { ORBIT_DISTANCE } from '../../domain/geometry/orbit';
-import { BODY_FRAME } from '../../scene/model/bodyBounds';
+import { BODY_BOUNDS, BODY_FRAME } from '../../scene/model/bodyBounds';
 
 const FRONT = new Vector3(0, 0, 1);
 const BACK = new Vector3(0, 0, -1);
@@ -13,7 +13,7 @@ const MAX_COURSE_ZOOM = 2.5;
 
 /** Where the organs and the internal pathways of the head lie, in metres. */
 const ORGAN_BOUNDS = new Box3(new Vector3(-0.2, 0.8, -0.3), new Vector3(0.2, 1.8, 0.3));
-/** Up to this zoom, the organs are too small to tell apart. */
+/** Above this zoom, the user has chosen a region. Up to it, the organs are too small to tell apart. */
 const MAX_OVERVIEW_ZOOM = 2;
 
 function createCamera(target, direction, zoom) {
@@ -43,6 +43,13 @@ export function getMeridianCamera(meridianId) {
     direction,
     MathUtils.clamp(zoom, 1, MAX_COURSE_ZOOM),
   );
+}
+
+/** Returns the whole body from the direction of `camera`, or null unless it crops an overview. */
+export function widenOverviewCamera({ position, target, zoom }) {
+  if (zoom <= 1 || zoom > MAX_OVERVIEW_ZOOM) return null;
+  const direction = new Vector3(...position).sub(new Vector3(...target)).normalize();
+  return createCamera(BODY_BOUNDS.center, direction, 1);
 }
 
 /** Whether `camera` is a close-up of the trunk or the head. */

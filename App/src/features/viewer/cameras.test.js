@@ -1,4 +1,9 @@
-import { areOrgansInView, getMeridianCamera, UPPER_BODY_CAMERA } from './cameras';
+import {
+  areOrgansInView,
+  getMeridianCamera,
+  UPPER_BODY_CAMERA,
+  widenOverviewCamera,
+} from './cameras';
 
 const getViewOffset = ({ position, target }) =>
   position.map((value, axis) => Math.sign(value - target[axis]));
@@ -24,4 +29,14 @@ test.each([
   ['the upper body', UPPER_BODY_CAMERA, false],
 ])('decides whether %s shows the organs', (_name, camera, expected) => {
   expect(areOrgansInView(camera)).toBe(expected);
+});
+
+test('keeps the direction when it widens an overview', () => {
+  const camera = widenOverviewCamera({ position: [0, 1.2, -3], target: [0, 1.2, 0], zoom: 1.5 });
+
+  expect(getViewOffset(camera)).toEqual([0, 0, -1]);
+});
+
+test('does not widen a close-up', () => {
+  expect(widenOverviewCamera({ ...UPPER_BODY_CAMERA, zoom: 5 })).toBeNull();
 });

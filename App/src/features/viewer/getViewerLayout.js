@@ -13,7 +13,7 @@ const CONTROL_PITCH = TOUCH_TARGET_SIZE + SPACING.sm;
 /** By the tab of Point Detail. Passages need more room than the model above them does. */
 const SHEET_HEIGHTS = {
   overview: { fraction: 0.56, min: 250, max: 560 },
-  classics: { fraction: 0.76, min: 250, max: 820 },
+  classics: { fraction: 0.74, min: 250, max: 820 },
 };
 const BOTTOM_PANEL_HEIGHT = { fraction: 0.45, min: 180, max: 440 };
 

@@ -7,7 +7,7 @@ import { drawModeToggled } from '../../store/drawingSlice';
 import { seeThroughToggled } from '../../store/seeThroughSlice';
 import { meridianHighlighted, pointSelected } from '../../store/viewerSlice';
 import { useHasRail } from '../../theme';
-import { areOrgansInView, getMeridianCamera } from './cameras';
+import { areOrgansInView, getMeridianCamera, widenOverviewCamera } from './cameras';
 import { canDockBothPanels } from './getViewerLayout';
 
 const excludeLayers = (tool) => (tool === 'layers' ? null : tool);
@@ -97,6 +97,11 @@ export function useViewerPanels(width) {
     if (!areOrgansInView(viewportController.getCamera())) setFlight({ region: 'trunk' });
   }
 
+  /** Most categories lie on the hands and feet, which a phone's first view leaves out. */
+  function revealLimbs() {
+    setFlight({ camera: widenOverviewCamera(viewportController.getCamera()) });
+  }
+
   function toggleDrawing() {
     dispatch(drawModeToggled());
     // The drawing tools and a panel together would cover the model.
@@ -133,5 +138,6 @@ export function useViewerPanels(width) {
     closeTool,
     toggleSeeThrough,
     toggleDrawing,
+    revealLimbs,
   };
 }
