@@ -17,7 +17,7 @@ const METRES_PER_RADIAN = 0.25;
 const SAME_COST_TOLERANCE = 1e-4;
 const REVEAL_MARGIN_DP = 32;
 const MIN_KEPT_SCALE_RATIO = 0.75;
-const MAX_GUIDE_ZOOM_RATIO = 1.9;
+const LEGIBLE_GUIDE_METRES_PER_DP = 0.00062;
 const GUIDE_MARGIN_RATIO = 1.35;
 
 /** Returns the marker of `markers` that takes the least camera movement; the left one on a tie. */
@@ -56,7 +56,7 @@ export function frameMarker(view, model, marker) {
  */
 export function frameGuide(view, model, marker, { essentialPositions, allPositions }) {
   const pose = frameMarker(view, model, marker);
-  const { right, up } = createView(pose, view.viewport);
+  const { right, up, focalLengthDp } = createView(pose, view.viewport);
 
   function getZoomToShow(positions) {
     const offsets = positions.map((position) => position.clone().sub(marker.position));
@@ -65,11 +65,10 @@ export function frameGuide(view, model, marker, { essentialPositions, allPositio
     return getFitZoom({ width: getSpan(right), height: getSpan(up) }, view.rect);
   }
 
-  const markerZoom = getMarkerZoom(view, marker);
-  const zoom = MathUtils.clamp(
-    getZoomToShow(allPositions),
-    markerZoom,
-    markerZoom * MAX_GUIDE_ZOOM_RATIO,
+  const legibleZoom = (pose.zoom * pose.distance) / (focalLengthDp * LEGIBLE_GUIDE_METRES_PER_DP);
+  const zoom = Math.max(
+    getMarkerZoom(view, marker),
+    Math.min(getZoomToShow(allPositions), legibleZoom),
   );
   return clampPose({ ...pose, zoom: Math.min(zoom, getZoomToShow(essentialPositions)) });
 }

@@ -101,7 +101,6 @@ export function createLabelPlacer(view, spheres, markerAnchors, obstacles) {
   // Every grid holds the labels and obstacles. The first two add the body and the markers.
   const grids = Array.from({ length: 3 }, () => createOccupancyGrid(bounds));
   const [offBodyGrid, onSkinGrid, labelGrid] = grids;
-  const markerGrid = createOccupancyGrid(bounds);
   const leaders = [];
   const maxShift = Math.min(OFF_BODY_SEARCH.maxShift, bounds.width * MAX_SHIFT_WIDTH_RATIO);
   const offBodySearch = { ...OFF_BODY_SEARCH, maxShift };
@@ -111,10 +110,7 @@ export function createLabelPlacer(view, spheres, markerAnchors, obstacles) {
     offBodyGrid.addCircle(x, y, (radius * view.focalLengthDp) / depth + BODY_MARGIN_DP);
   }
   for (const { x, y, radius } of markerAnchors) {
-    const halfSize = radius / 2;
-    const core = { x: x - halfSize, y: y - halfSize, width: radius, height: radius };
-    onSkinGrid.addRect(core);
-    markerGrid.addRect(core);
+    onSkinGrid.addRect({ x: x - radius / 2, y: y - radius / 2, width: radius, height: radius });
   }
   for (const rect of obstacles) grids.forEach((grid) => grid.addRect(rect));
 
@@ -132,11 +128,14 @@ export function createLabelPlacer(view, spheres, markerAnchors, obstacles) {
     leaders.push(leader);
   }
 
-  /** A leader that runs over another marker could be read as naming that one. */
+  /** A leader that runs over another marker, or along another leader, could be misread. */
   function isUnambiguous({ leader: [start, elbow] }) {
     const isShort = Math.hypot(elbow.x - start.x, elbow.y - start.y) <= OWN_MARKER_CLEARANCE_DP;
-    const [testStart] = createLeader({ ...start, radius: OWN_MARKER_CLEARANCE_DP }, elbow);
-    return isShort || markerGrid.isSegmentFree(testStart, elbow);
+    const [testStart] = createLeader(
+      { x: start.x, y: start.y, radius: OWN_MARKER_CLEARANCE_DP },
+      elbow,
+    );
+    return isShort || onSkinGrid.isSegmentFree(testStart, elbow);
   }
 
   const isIdeal = (placement) => isUnambiguous(placement) && hasClearLeader(placement);

@@ -17,12 +17,16 @@ export function createOccupancyGrid(bounds) {
   const toColumn = (x) => Math.floor((x - bounds.x) / CELL_SIZE_DP);
   const toRow = (y) => Math.floor((y - bounds.y) / CELL_SIZE_DP);
 
+  // The hottest function of the layout. Without a JIT, calls cost more than the arithmetic.
   function addRect({ x, y, width, height }) {
-    const startColumn = Math.max(toColumn(x), 0);
-    const endColumn = toColumn(x + width) + 1;
-    if (endColumn <= startColumn) return;
-    const lastRow = Math.min(toRow(y + height), rowCount - 1);
-    for (let row = Math.max(toRow(y), 0); row <= lastRow; row++) {
+    const left = (x - bounds.x) / CELL_SIZE_DP;
+    const top = (y - bounds.y) / CELL_SIZE_DP;
+    const right = left + width / CELL_SIZE_DP;
+    const bottom = top + height / CELL_SIZE_DP;
+    if (right < 0) return;
+    const startColumn = left > 0 ? left | 0 : 0;
+    const endColumn = (right | 0) + 1;
+    for (let row = top > 0 ? top | 0 : 0; row <= bottom && row < rowCount; row++) {
       rows[row].fill(OCCUPIED, startColumn, endColumn);
     }
   }
