@@ -60,10 +60,18 @@ export const drawingSlice = createSlice({
       state.viewId = viewId;
       state.savedStrokeIds = getIds(strokes);
     },
-    /** Replaces the draft and its history with a saved annotation, or with nothing. */
+    /** Replaces the draft and its history with a saved annotation or nothing, and ends draw mode. */
     draftReplaced(state, { payload: { viewId = null, strokes = [] } = {} }) {
       const savedStrokeIds = getIds(strokes);
-      return { ...original(state), strokes, viewId, savedStrokeIds, undoStack: [], redoStack: [] };
+      return {
+        ...original(state),
+        isActive: false,
+        strokes,
+        viewId,
+        savedStrokeIds,
+        undoStack: [],
+        redoStack: [],
+      };
     },
   },
   extraReducers: (builder) => {

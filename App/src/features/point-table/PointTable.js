@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Animated, ScrollView, View } from 'react-native';
 import { MeridianSwatch, Text } from '../../components';
 import { getMeridians, getServingPoint } from '../../domain/atlas';
-import { createStyles, useFontScale } from '../../theme';
+import { createStyles, SPACING, useFontScale } from '../../theme';
 import { PointCell } from './PointCell';
 
 const FIVE_SHU_TYPES = ['well', 'spring', 'stream', 'river', 'sea'];
 const COLUMN_TYPES = [...FIVE_SHU_TYPES, 'source', 'connecting', 'cleft', 'frontMu', 'backShu'];
-const HEADING_WIDTH = 110;
+const HEADING_TEXT_WIDTH = 84;
 const COLUMN_WIDTH = 94;
 
 /** A row whose first cell stays in view, by moving with the horizontal offset `scrollX`. */
@@ -20,7 +20,10 @@ function TableRow({ scrollX, heading, renderCell }) {
       <Animated.View
         style={[
           styles.rowHeading,
-          { width: HEADING_WIDTH * fontScale, transform: [{ translateX: scrollX }] },
+          {
+            width: SPACING.xl + HEADING_TEXT_WIDTH * fontScale,
+            transform: [{ translateX: scrollX }],
+          },
         ]}
       >
         {heading}

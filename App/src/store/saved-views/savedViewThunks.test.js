@@ -3,7 +3,7 @@ import { createFakeStorage } from '../../../test/createFakeStorage';
 import { createStroke } from '../../../test/createStroke';
 import storageFormat1 from '../../../test/fixtures/storageFormat1.json';
 import { createStore } from '../createStore';
-import { selectHasUnsavedStrokes, strokesAdded } from '../drawingSlice';
+import { drawModeToggled, selectHasUnsavedStrokes, strokesAdded } from '../drawingSlice';
 import { selectSavedViews } from '../savedViewsSlice';
 import { meridianHighlighted } from '../viewerSlice';
 import {
@@ -73,6 +73,15 @@ test('saves a highlighted meridian whose layer is off', async () => {
   await store.dispatch(saveView({ title: 'Lung', kind: 'preset' }));
 
   expect(getViews(store)[0].layers.meridianIds).toContain('LU');
+});
+
+test('ends draw mode when a view opens, so that the first drag turns the body', async () => {
+  const { store, lesson } = await startAppWithLesson();
+  store.dispatch(drawModeToggled());
+
+  await store.dispatch(openView(lesson));
+
+  expect(store.getState().drawing.isActive).toBe(false);
 });
 
 test('reopens a saved annotation after a restart', async () => {
