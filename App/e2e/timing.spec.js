@@ -67,6 +67,19 @@ test('a point opens in place, and can be shown on the body', async ({ page }) =>
   await expect(page).toHaveURL(/atlas/);
 });
 
+test('suggesting a correction for an open point keeps the chosen time', async ({ page }) => {
+  await page.goto('/timing');
+  await enterDateTime(page);
+  await page.getByTestId('method-feiteng').getByRole('button', { name: /SP4/ }).tap();
+
+  await page.getByRole('button', { name: 'Suggest a correction' }).tap();
+  await expect(getField(page, 'Message')).toBeVisible();
+  await expect(page.getByRole('button', { name: /公孙.*SP4/ })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).tap();
+
+  await expect(getField(page, 'Date')).toHaveValue('1 Jun 2024');
+});
+
 test("the device's time zone uses the offset of the chosen date", async ({ page }) => {
   await page.goto('/timing');
 

@@ -84,6 +84,14 @@ test('dragging the marker to the top of the wheel sets the summer solstice', asy
   await expect(page.getByRole('textbox')).toHaveValue(/2[012] Jun 2026/);
 });
 
+test('the whole wheel is in view without scrolling, also below two year cards', async ({
+  page,
+}) => {
+  await openDate(page, '2027-01-10');
+
+  await expect(page.getByTestId('wheel-rings')).toBeInViewport({ ratio: 1 });
+});
+
 test('an option survives a restart', async ({ page }) => {
   await page.goto('/yunqi');
   await page.getByRole('button', { name: 'Calculation options' }).tap();

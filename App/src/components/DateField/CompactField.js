@@ -24,8 +24,13 @@ export function CompactField({ textWidth, controlsWidth, style, ...fieldProps })
   );
 }
 
-const useStyles = createStyles(({ colors, typography }) => ({
+const useStyles = createStyles(({ colors, spacing, typography }) => ({
   field: { maxWidth: '100%' },
   frame: { gap: 0, paddingLeft: 0, backgroundColor: colors.surface },
-  input: { paddingLeft: 0, paddingRight: 0, fontFamily: typography.bodyMedium.fontFamily },
+  input: {
+    marginLeft: -spacing.xs,
+    paddingLeft: 0,
+    paddingRight: 0,
+    fontFamily: typography.bodyMedium.fontFamily,
+  },
 }));

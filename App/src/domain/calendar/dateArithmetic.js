@@ -27,7 +27,7 @@ export function toLocalDateTime(instant, utcOffsetMinutes) {
   return new Date(instant + utcOffsetMinutes * MS_PER_MINUTE).toISOString().slice(0, 19);
 }
 
-export function toLocalDate(instant, utcOffsetMinutes) {
+function toLocalDate(instant, utcOffsetMinutes) {
   return toLocalDateTime(instant, utcOffsetMinutes).slice(0, 10);
 }
 

@@ -72,7 +72,7 @@ function buildVerseOpenings() {
 }
 
 /** Returns what Xu's verse opens at `periodIndex` (taken modulo 120), or null in a closed hour. */
-export function getVerseOpening(periodIndex) {
+function getVerseOpening(periodIndex) {
   verseOpenings ??= buildVerseOpenings();
   return verseOpenings[periodIndex % PERIOD_LENGTH];
 }

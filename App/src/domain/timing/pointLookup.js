@@ -1,7 +1,5 @@
 import { getPoints } from '../atlas';
-
-/** In the order of generation: each element is the mother of the next. */
-const ELEMENTS = ['wood', 'fire', 'earth', 'metal', 'water'];
+import { ELEMENTS } from '../yunqi';
 
 export const FIVE_SHU_TYPES = ['well', 'spring', 'stream', 'river', 'sea'];
 

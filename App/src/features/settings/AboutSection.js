@@ -11,6 +11,8 @@ import { LinkRow } from './rows';
 import { SettingsSection } from './SettingsSection';
 
 const MARK_SIZE = 52;
+/** The name stays on one line at 360 dp. */
+const NAME_MAX_FONT_SCALE = 1.25;
 
 export function AboutSection() {
   const styles = useStyles();
@@ -23,7 +25,9 @@ export function AboutSection() {
       <View style={styles.identity}>
         <AppMark size={MARK_SIZE} />
         <View style={styles.names}>
-          <Text variant="serifHeading">{t('about.name')}</Text>
+          <Text variant="serifHeading" maxFontSizeMultiplier={NAME_MAX_FONT_SCALE}>
+            {t('about.name')}
+          </Text>
           <Text variant="footnote" color="textSecondary" selectable>
             {t('about.version', { appVersion })}
           </Text>

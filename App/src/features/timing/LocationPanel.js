@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Button, Card, EntranceView, Notice, SwitchRow, Text, TextField } from '../../components';
 import { NUMERIC_TEXT_PROPS } from '../../components/TextField';
 import { formatLongitude, formatUtcOffset } from '../../domain/calendar';
+import { isLongitudePlausible } from '../../domain/timing';
 import { createStyles } from '../../theme';
 import { CityDialog } from './CityDialog';
 
@@ -16,13 +17,17 @@ export function LocationPanel({ form, onClose }) {
   const styles = useStyles();
   const { t, i18n } = useTranslation('timing');
   const [isCityDialogVisible, setIsCityDialogVisible] = useState(false);
-  const { location, locationFields, deviceLocation } = form;
+  const { input, location, locationFields, deviceLocation } = form;
   const { longitudeText: longitudeErrorCode, utcOffsetText: offsetErrorCode } = location.errorCodes;
   const hasTypedOffset = location.standardUtcOffsetMinutes !== null;
 
   function getLongitudeHint() {
     if (location.longitude === null) return t('longitude.hint');
     const longitude = formatLongitude(location.longitude, i18n.language);
+    // On a phone, LocationNotice is below the fold while this field is being edited.
+    if (input && !isLongitudePlausible(input.longitude, input.utcOffsetMinutes)) {
+      return `${longitude} · ${t('location.mismatchTitle')}`;
+    }
     return locationFields.isFromDevice ? t('longitude.fromDevice', { longitude }) : longitude;
   }
 

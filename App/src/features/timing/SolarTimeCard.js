@@ -12,6 +12,8 @@ import { useTermNames } from './useTermNames';
 
 const PILLAR_NAMES = ['year', 'month', 'day', 'hour'];
 const MIN_SECTION_WIDTH = 300;
+/** The four pillars stay in one row at 360 dp. */
+const PILLAR_MAX_FONT_SCALE = 1.25;
 
 function useNotes(timing, clockOccurrenceCount) {
   const { t } = useTranslation('timing');
@@ -73,11 +75,19 @@ export function SolarTimeCard({ timing, isEstimate, clockOccurrenceCount }) {
                 <Text variant="footnote" color="textSecondary">
                   {t(`pillar.${name}`)}
                 </Text>
-                <Text variant="title" maxFontSizeMultiplier={1.25} testID={`${name}-pillar`}>
+                <Text
+                  variant="title"
+                  maxFontSizeMultiplier={PILLAR_MAX_FONT_SCALE}
+                  testID={`${name}-pillar`}
+                >
                   {timing[`${name}Pillar`]}
                 </Text>
                 {hasPinyin && (
-                  <Text variant="caption" color="textSecondary">
+                  <Text
+                    variant="caption"
+                    color="textSecondary"
+                    maxFontSizeMultiplier={PILLAR_MAX_FONT_SCALE}
+                  >
                     {getPinyin(timing[`${name}Pillar`])}
                   </Text>
                 )}

@@ -33,7 +33,7 @@ export function TimingScreen() {
   // An invalid location stays open, so that its error is visible.
   const isLocationOpen = wasLocationOpened || !form.location.isValid;
 
-  function leaveTo(routeName, params) {
+  function closeDetailAndNavigate(routeName, params) {
     setPointCode(null);
     navigation.navigate(routeName, params);
   }
@@ -42,9 +42,10 @@ export function TimingScreen() {
     pointCode,
     onClose: () => setPointCode(null),
     onSelectPoint: setPointCode,
-    onShowOnBody: () => leaveTo('Atlas', { pointCode }),
-    onHighlightMeridian: (meridianId) => leaveTo('Atlas', { meridianIds: [meridianId] }),
-    onSuggestCorrection: () => leaveTo('Feedback', { pointCode }),
+    onShowOnBody: () => closeDetailAndNavigate('Atlas', { pointCode }),
+    onHighlightMeridian: (meridianId) =>
+      closeDetailAndNavigate('Atlas', { meridianIds: [meridianId] }),
+    onSuggestCorrection: () => closeDetailAndNavigate('Feedback', { pointCode }),
   };
 
   return (

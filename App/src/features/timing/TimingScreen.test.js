@@ -246,6 +246,15 @@ describe('location', () => {
     expect(store.getState().timing.longitudeText).toBe('116.4');
   });
 
+  test('asks whether east and west are swapped beside the field being edited', () => {
+    renderScreen();
+    openLocation();
+
+    typeText('Longitude', '116.4W');
+
+    expect(screen.getByText('116.4° W · Are east and west swapped?')).toBeOnTheScreen();
+  });
+
   test('asks whether east and west are swapped, and swaps them', () => {
     renderScreen({ timing: { longitudeText: '74', utcOffsetText: '-5' } });
     expect(screen.getByText(/Are east and west swapped/)).toBeOnTheScreen();

@@ -42,11 +42,11 @@ export function useTimingForm() {
     setFieldValue('dateTime', { date, timeText, ...changedFields });
   }
 
-  const forgetDeviceLongitude = useEffectEvent(() => {
+  const clearDeviceLongitude = useEffectEvent(() => {
     if (values.location.isFromDevice) editLocation({ longitudeText: '', isFromDevice: false });
   });
   useEffect(() => {
-    if (deviceLocation.status === 'disabled') forgetDeviceLongitude();
+    if (deviceLocation.status === 'disabled') clearDeviceLongitude();
   }, [deviceLocation.status]);
 
   return {

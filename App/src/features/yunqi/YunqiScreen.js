@@ -1,30 +1,22 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useRef, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { EmptyState, IconButton, Screen, SegmentedControl } from '../../components';
-import { DateField } from '../../components/DateField';
-import { createStyles, useIsWideLayout } from '../../theme';
+import { EmptyState, Screen } from '../../components';
 import { GlossaryProvider } from './glossary/GlossaryProvider';
 import { OptionsDialog } from './OptionsDialog';
-import { TodayButton } from './TodayButton';
 import { useScaledWindowWidth } from './useScaledWindowWidth';
 import { useYunqiDate } from './useYunqiDate';
 import { useYunqiText } from './useYunqiText';
+import { YunqiControls } from './YunqiControls';
 import { YunqiResults } from './YunqiResults';
 
-const VIEWS = ['year', 'derivation', 'sixtyYears'];
 const MAX_CONTENT_WIDTH = 1400;
-const FULL_HEADER_MIN_WIDTH = 600;
-const VIEW_SWITCH_WIDTH = { wide: 290, min: 232 };
+const FULL_HEADER_MIN_WIDTH = 800;
 
 export function YunqiScreen() {
-  const styles = useStyles();
   const { t } = useYunqiText();
-  const isWide = useIsWideLayout();
-  const { fontScale } = useWindowDimensions();
   const isCompact = useScaledWindowWidth() < FULL_HEADER_MIN_WIDTH;
-  const { options, query, today, setDate, resetToToday } = useYunqiDate();
+  const dateState = useYunqiDate();
+  const { options, query, setDate, resetToToday } = dateState;
   const [view, setView] = useState('year');
   const [areOptionsVisible, setAreOptionsVisible] = useState(false);
   const scrollRef = useRef(null);
@@ -34,61 +26,20 @@ export function YunqiScreen() {
     scrollRef.current.scrollTo({ y: 0, animated: false });
   }
 
-  const viewSwitch = (
-    <SegmentedControl
-      label={t('view.label')}
-      options={VIEWS.map((value) => ({ value, label: t(`view.${value}`) }))}
-      value={view}
-      onChange={changeView}
-      style={
-        isWide
-          ? { width: VIEW_SWITCH_WIDTH.wide * fontScale }
-          : [styles.grow, { flexBasis: VIEW_SWITCH_WIDTH.min }]
-      }
-    />
-  );
-  const dateField = (
-    <DateField
-      value={query?.date ?? null}
-      onChange={setDate}
-      hasStepButtons={!isCompact}
-      dateStyle={isCompact ? 'short' : 'full'}
-      style={isCompact && styles.grow}
-    />
-  );
-  const buttons = (
-    <View style={[styles.buttons, isCompact && styles.compactButtons]}>
-      <TodayButton today={today} isCompact={isCompact} onPress={resetToToday} />
-      <IconButton
-        icon={SlidersHorizontal}
-        label={t('options.title')}
-        onPress={() => setAreOptionsVisible(true)}
-      />
-    </View>
-  );
-  // In a narrow window the date shares the title's row, which keeps the whole wheel in view.
-  const controls = isWide ? (
-    <View style={styles.controls}>
-      {viewSwitch}
-      {dateField}
-      {buttons}
-    </View>
-  ) : (
-    <>
-      {dateField}
-      <View style={[styles.controls, styles.secondRow]}>
-        {viewSwitch}
-        {buttons}
-      </View>
-    </>
-  );
-
   return (
     <GlossaryProvider>
       <Screen
         title={t(isCompact ? 'shortTitle' : 'title')}
         badge={t('common:forReference')}
-        actions={controls}
+        actions={
+          <YunqiControls
+            dateState={dateState}
+            view={view}
+            isCompact={isCompact}
+            onChangeView={changeView}
+            onOpenOptions={() => setAreOptionsVisible(true)}
+          />
+        }
         maxWidth={MAX_CONTENT_WIDTH}
         scrollProps={{ ref: scrollRef }}
       >
@@ -114,17 +65,3 @@ export function YunqiScreen() {
     </GlossaryProvider>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  controls: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-start',
-    gap: spacing.sm,
-  },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  compactButtons: { gap: 0, marginRight: -spacing.sm },
-  secondRow: { width: '100%', marginVertical: -spacing.xs },
-  grow: { flexGrow: 1 },
-}));

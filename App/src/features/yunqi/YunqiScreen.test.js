@@ -89,6 +89,17 @@ describe('date', () => {
     expect(screen.getByLabelText('Date')).toHaveDisplayValue('16 Jun 2026');
   });
 
+  test('follows the clock again when today is chosen as the date', () => {
+    renderScreen({ now: '2026-06-15T23:59:30+08:00' });
+    typeDate('2026-01-01');
+    typeDate('2026-06-15');
+    fireEvent(screen.getByLabelText('Date'), 'blur');
+
+    act(() => jest.advanceTimersByTime(60_000));
+
+    expect(screen.getByLabelText('Date')).toHaveDisplayValue('16 Jun 2026');
+  });
+
   test('keeps the earlier step today until the time of the change', () => {
     renderScreen({ now: '2026-03-20T12:00+08:00' });
 
@@ -144,14 +155,14 @@ describe('year view', () => {
   test('says so when the year meets no balance condition', () => {
     renderScreen();
 
-    press('tab', 'Year pattern');
+    press('tab', 'Pattern');
 
     expect(screen.getByText('No condition met')).toBeOnTheScreen();
   });
 
   test('lists a balance condition with its sources', () => {
     renderScreen();
-    press('tab', 'Year pattern');
+    press('tab', 'Pattern');
 
     typeDate('2031-06-01');
 

@@ -13,7 +13,7 @@ import { YearCell } from './YearCell';
 
 const FIVE_COLUMN_MIN_WIDTH = 320;
 const TEN_COLUMN_MIN_WIDTH = 700;
-const ROOMY_CELL_MIN_WIDTH = 1180;
+const FULL_NAME_CELL_MIN_WIDTH = 1180;
 
 /** With 5 or 10 columns, the years of a column share their annual movement's element. */
 function getColumnCount(windowWidth) {
@@ -73,7 +73,7 @@ export function SixtyYearsView({ openYear, onOpenYear }) {
       </View>
       {filters.label && (
         <Notice
-          title={t(`term.${filters.label}.name`)}
+          title={t('sixtyYears.labelTitle', { name: t(`term.${filters.label}.name`) })}
           message={t(`term.${filters.label}.definition`)}
         />
       )}
@@ -85,7 +85,7 @@ export function SixtyYearsView({ openYear, onOpenYear }) {
               pattern={pattern}
               isMatching={matchesFilters(pattern, filters)}
               isOpen={pattern.year === openYear}
-              isRoomy={windowWidth >= ROOMY_CELL_MIN_WIDTH}
+              hasFullNames={windowWidth >= FULL_NAME_CELL_MIN_WIDTH}
               onPress={() => onOpenYear(pattern.year)}
             />
           </View>

@@ -9,7 +9,7 @@ import { getMovementKey, getQiKey, getTermKey, useYunqiText } from '../useYunqiT
 const STAR_SIZE = 10;
 
 /** A year of the cycle. One that is outside the filters loses its colours but keeps its position. */
-export function YearCell({ pattern, isMatching, isOpen, isRoomy, onPress }) {
+export function YearCell({ pattern, isMatching, isOpen, hasFullNames, onPress }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t, isChinese, getPillarPinyin } = useYunqiText();
@@ -38,7 +38,7 @@ export function YearCell({ pattern, isMatching, isOpen, isRoomy, onPress }) {
           {yearPillar}
         </Text>
         <Text variant="caption" {...textProps}>
-          {isChinese ? year : [year, pinyin].join(isRoomy ? ' ' : '\n')}
+          {isChinese ? year : [year, pinyin].join(hasFullNames ? ' ' : '\n')}
         </Text>
       </View>
       <View style={[styles.band, getFill(annualMovement.element)]}>
@@ -48,7 +48,7 @@ export function YearCell({ pattern, isMatching, isOpen, isRoomy, onPress }) {
       </View>
       <View style={[styles.band, getFill(QI_ELEMENTS[sitian])]}>
         <Text variant="caption" {...textProps}>
-          {t(isRoomy ? getQiKey(sitian) : `qi.${sitian}.short`)}
+          {t(hasFullNames ? getQiKey(sitian) : `qi.${sitian}.short`)}
         </Text>
       </View>
       {labels.length > 0 && (

@@ -12,13 +12,17 @@ import { WheelLegend } from './WheelLegend';
 import { YearWheel } from './YearWheel';
 
 const MAX_WHEEL_SIZE = 572;
-const ONE_ROW_LEGEND_MIN_WIDTH = 560;
+const LEGEND_COLUMN_MIN_WIDTH = 140;
+
+function getLegendColumnCount(width) {
+  return [4, 2].find((columnCount) => width >= columnCount * LEGEND_COLUMN_MIN_WIDTH) ?? 1;
+}
 
 export function WheelCard({ result, options, query, stepIndices, onSelectStep, onChangeDate }) {
   const styles = useStyles();
   const { t, getPaired, formatDay } = useYunqiText();
   const openGlossary = useOpenGlossary();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, height: windowHeight } = useWindowDimensions();
   const [size, handleLayout] = useMeasuredWidth();
   // The dragged date stays here until release, so a drag renders nothing outside this card.
   const [previewDate, setPreviewDate] = useState(null);
@@ -51,7 +55,11 @@ export function WheelCard({ result, options, query, stepIndices, onSelectStep, o
         />
       </View>
       <View style={styles.wheelRow}>
-        <View testID="wheel-frame" style={styles.wheelFrame} onLayout={handleLayout}>
+        <View
+          testID="wheel-frame"
+          style={[styles.wheelFrame, { maxWidth: Math.min(MAX_WHEEL_SIZE, windowHeight) }]}
+          onLayout={handleLayout}
+        >
           {size > 0 && (
             <YearWheel
               size={size}
@@ -70,7 +78,7 @@ export function WheelCard({ result, options, query, stepIndices, onSelectStep, o
       <WheelLegend
         result={result}
         stepIndices={shownIndices}
-        columnCount={size >= ONE_ROW_LEGEND_MIN_WIDTH * fontScale ? 4 : 2}
+        columnCount={getLegendColumnCount(size / fontScale)}
       />
       <View>
         <Text variant="footnote" color="textSecondary">
@@ -91,5 +99,5 @@ const useStyles = createStyles(({ spacing }) => ({
     marginTop: -spacing.xs,
     marginHorizontal: -spacing.md,
   },
-  wheelFrame: { width: '100%', maxWidth: MAX_WHEEL_SIZE, aspectRatio: 1 },
+  wheelFrame: { width: '100%', aspectRatio: 1 },
 }));

@@ -60,7 +60,7 @@ export function createSegmentLines({ shortKey, roleKey }, ringId, layout, yunqiT
 }
 
 /** Splits a name of several words at the space nearest its middle. */
-export function splitIntoTwoLines(name) {
+function splitIntoTwoLines(name) {
   const getDistanceFromMiddle = (index) => Math.abs(index - (name.length - 1) / 2);
   const [splitIndex] = [...name.matchAll(/ /g)]
     .map((match) => match.index)

@@ -38,6 +38,7 @@ export function MeridianLink({ qi }) {
 const useStyles = createStyles(({ spacing }) => ({
   link: {
     minHeight: TOUCH_TARGET_SIZE,
+    paddingVertical: spacing.xs,
     maxWidth: '100%',
     alignSelf: 'flex-start',
     flexDirection: 'row',

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Badge, Text, Touchable } from '../../../components';
 import { getDaysBetween } from '../../../domain/calendar';
 import { isInPeriod, QI_ELEMENTS } from '../../../domain/yunqi';
@@ -11,6 +11,8 @@ import { getMovementKey, getQiKey, getTermKey, useYunqiText } from '../useYunqiT
 // The Chinese names are short enough for columns at any width.
 const FACT_ROWS_MIN_WIDTH = 360;
 const FACT_COLUMNS_MIN_WIDTH = 520;
+/** Two cards stack when large text leaves each less than this. */
+const MIN_CARD_WIDTH = 150;
 
 function StatusBadge({ result, query }) {
   const { t } = useYunqiText();
@@ -68,6 +70,7 @@ function CompactYearFacts({ result: { annualMovement, sitian, zaiquan } }) {
 function YearCard({ result, query, isPaired, isOpen, onOpen }) {
   const styles = useStyles();
   const { isChinese, getPillarPinyin, formatSpan } = useYunqiText();
+  const { fontScale } = useWindowDimensions();
   const availableWidth = useScaledWindowWidth() / (isPaired ? 2 : 1);
   const isCompact = isPaired && availableWidth < FACT_ROWS_MIN_WIDTH;
   const Container = isPaired ? Touchable : View;
@@ -78,7 +81,12 @@ function YearCard({ result, query, isPaired, isOpen, onOpen }) {
   return (
     <Container
       testID="year-card"
-      style={[styles.card, isCompact && styles.compactCard, isPaired && isOpen && styles.openCard]}
+      style={[
+        styles.card,
+        { flexBasis: MIN_CARD_WIDTH * fontScale },
+        isCompact && styles.compactCard,
+        isPaired && isOpen && styles.openCard,
+      ]}
       {...pressProps}
     >
       <View style={styles.header}>
@@ -141,10 +149,11 @@ export function YearCards({ results, query, openYear, onOpenYear }) {
 }
 
 const useStyles = createStyles(({ colors, spacing, radii }) => ({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   wideRow: { gap: spacing.lg },
   card: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     gap: spacing.sm,
     padding: spacing.lg,
     borderRadius: radii.lg,
@@ -152,8 +161,9 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  compactCard: { gap: 0, padding: spacing.md, paddingTop: spacing.sm },
-  compactSpan: { marginRight: -spacing.sm },
+  compactCard: { gap: 0, padding: spacing.sm },
+  // Keeps the span on one line at 360 dp.
+  compactSpan: { letterSpacing: -0.2 },
   openCard: {
     borderColor: colors.accent,
     outlineWidth: 1,
@@ -171,8 +181,6 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
   bands: {
     gap: spacing.xxs,
     marginTop: spacing.xs,
-    marginHorizontal: -spacing.xs,
-    marginBottom: -spacing.xs,
     overflow: 'hidden',
     borderRadius: radii.sm,
   },
