@@ -23,6 +23,14 @@ test('loading', async ({ page, t, capture }) => {
   await capture('scene-loading');
 });
 
+test('loading the organs', async ({ page, t, capture }) => {
+  await page.route(/organs-full/, () => {});
+  await openViewer(page);
+  await page.getByRole('switch', { name: t('viewer:toolbar.seeThrough'), exact: true }).tap();
+  await page.getByText(t('scene:loadingOrgans')).waitFor();
+  await capture('scene-loading-organs');
+});
+
 test('low detail', async ({ page, expectedErrors, capture }) => {
   expectedErrors.push(/Failed to load resource/);
   await page.route(/body-full/, (route) => route.abort());

@@ -10,6 +10,7 @@ import { MeridianLines } from './meshes/MeridianLines';
 import { useHints } from './picking/useHints';
 import { SceneCanvas } from './SceneCanvas';
 import { SceneOverlay } from './SceneOverlay';
+import { OrganLoading } from './SceneStatus';
 import { useImageCapture } from './useImageCapture';
 import { useSelectedMarker } from './useSelectedMarker';
 
@@ -118,6 +119,7 @@ export function LoadedScene({
           {...overlayProps}
         />
       </View>
+      {seeThrough.isEnabled && !anatomy && <OrganLoading insets={viewport.insets} />}
     </>
   );
 }

@@ -1,7 +1,7 @@
-import { Color, Vector3 } from 'three';
+import { Color, Vector2, Vector3 } from 'three';
 import { POINT_COLORS, VIEWPORT_COLORS } from '../../theme';
 import { SCENE_COLORS } from '../../theme/sceneTokens';
-import { MARKER_SIZE, SELECTION_RING_GAP_DP } from '../markerSize';
+import { MARKER_SIZE, SELECTION_RING_GAP_DP, SMALL_BODY_MARKER_SIZE } from '../markerSize';
 import { createScreenSpaceMaterial } from './screenSpace';
 
 /** The order of the colour uniforms. A marker's `elementIndex` attribute indexes it. */
@@ -11,6 +11,7 @@ const VERTEX_SHADER = /* glsl */ `
   uniform vec3 fillColors[${MARKER_ELEMENTS.length}];
   uniform vec3 ringColors[${MARKER_ELEMENTS.length}];
   uniform vec3 size; // radiusMetres, minRadiusDp, maxRadiusDp
+  uniform vec2 smallBodySize; // radiusMetres, minRadiusDp
   uniform float pointSize;
   uniform float selectionGapDp;
   uniform int selectedIndex;
@@ -43,7 +44,8 @@ const VERTEX_SHADER = /* glsl */ `
     }
 
     float metresPerDp = getMetresPerDp(center);
-    float radiusDp = clamp(size.x / metresPerDp, size.y, size.z) * pointSize;
+    float lowerLimitDp = clamp(smallBodySize.x / metresPerDp, smallBodySize.y, size.y);
+    float radiusDp = clamp(size.x / metresPerDp, lowerLimitDp, size.z) * pointSize;
     vRadiiDp = vec2(radiusDp, isSelected ? radiusDp + selectionGapDp : 0.0);
     float extentDp = (isSelected ? vRadiiDp.y + 1.5 : radiusDp) + ANTIALIAS_MARGIN_DP;
     center = liftAboveSkin(center, extentDp * metresPerDp, facing);
@@ -98,6 +100,9 @@ export function createMarkerMaterial({ isFarSide = false } = {}) {
       ringColors: { value: MARKER_ELEMENTS.map(getRingColor).map(createSrgbColor) },
       selectionColor: { value: createSrgbColor(SCENE_COLORS.selection) },
       size: { value: new Vector3(radiusMetres, minRadiusDp, maxRadiusDp) },
+      smallBodySize: {
+        value: new Vector2(SMALL_BODY_MARKER_SIZE.radiusMetres, SMALL_BODY_MARKER_SIZE.minRadiusDp),
+      },
       pointSize: { value: 1 },
       selectionGapDp: { value: SELECTION_RING_GAP_DP },
       selectedIndex: { value: -1 },
