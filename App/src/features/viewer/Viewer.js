@@ -15,6 +15,7 @@ import { ViewerPanels } from './ViewerPanels';
 import { ViewerScene } from './ViewerScene';
 
 const SAVE_DIALOG_NAMES = ['presets', 'saveAnnotation'];
+const NO_CONTROL_HEIGHTS = { messages: 0, tools: 0 };
 const NO_PANELS = { toolPanel: null, detailPanel: null, pointTab: 'overview' };
 
 /** The scene with its controls, panels and dialogs, in an area of `size`. */
@@ -26,10 +27,10 @@ export function Viewer({ size, routeParams }) {
   const [dialogName, setDialogName] = useState(null);
   const [choice, setChoice] = useState(null);
   const [organId, setOrganId] = useState(null);
-  const [bottomControlsHeight, setBottomControlsHeight] = useState(0);
-  const layout = useViewerLayout(size, panels, bottomControlsHeight);
+  const [controlHeights, setControlHeights] = useState(NO_CONTROL_HEIGHTS);
+  const layout = useViewerLayout(size, panels, controlHeights);
   // A saved picture has no panels in it, so the body is centred while a view can be saved.
-  const pictureLayout = useViewerLayout(size, NO_PANELS, 0);
+  const pictureLayout = useViewerLayout(size, NO_PANELS, NO_CONTROL_HEIGHTS);
   const sceneLayout = SAVE_DIALOG_NAMES.includes(dialogName) ? pictureLayout : layout;
 
   useRouteRequest(routeParams, panels.flyToPoint);
@@ -75,7 +76,9 @@ export function Viewer({ size, routeParams }) {
           panels={panels}
           hintStore={hintStore}
           onOpenDialog={setDialogName}
-          onBottomHeightChange={setBottomControlsHeight}
+          onHeightChange={(name, height) =>
+            setControlHeights((heights) => ({ ...heights, [name]: height }))
+          }
           callout={
             isSeeThrough &&
             organId && (

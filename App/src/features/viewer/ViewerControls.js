@@ -14,10 +14,14 @@ export function ViewerControls({
   hintStore,
   callout,
   onOpenDialog,
-  onBottomHeightChange,
+  onHeightChange,
 }) {
   const styles = useStyles();
   const { edges, margin, isCompact, hasViewBar, hasHints, hasDrawingTools } = layout;
+  const createLayoutHandler =
+    (name) =>
+    ({ nativeEvent }) =>
+      onHeightChange(name, nativeEvent.layout.height);
 
   return (
     <View style={[styles.frame, edges, { padding: margin }]}>
@@ -30,22 +34,28 @@ export function ViewerControls({
         onPressDraw={panels.toggleDrawing}
         onPressSeeThrough={panels.toggleSeeThrough}
       />
-      <View
-        style={[styles.bottom, { left: margin, right: margin, bottom: margin }]}
-        onLayout={({ nativeEvent }) => onBottomHeightChange(nativeEvent.layout.height)}
-      >
+      <View style={[styles.bottom, { left: margin, right: margin, bottom: margin }]}>
         <View style={styles.row}>
-          <View style={styles.messages}>
+          <View
+            testID="viewer-messages"
+            style={styles.messages}
+            onLayout={createLayoutHandler('messages')}
+          >
             <ReferenceBanner />
             {callout}
             {!(isCompact && hasDrawingTools) && <StatusPills panels={panels} />}
           </View>
           {!isCompact && <CameraViews isCompact={!hasViewBar} />}
         </View>
-        {hasDrawingTools && <DrawingToolbar onSave={() => onOpenDialog('saveAnnotation')} />}
-        {hasHints && (
-          <HintStrip hintStore={hintStore} gutter={margin} onSelectPoint={panels.flyToPoint} />
-        )}
+        <View
+          style={[styles.tools, (hasDrawingTools || hasHints) && styles.toolsGap]}
+          onLayout={createLayoutHandler('tools')}
+        >
+          {hasDrawingTools && <DrawingToolbar onSave={() => onOpenDialog('saveAnnotation')} />}
+          {hasHints && (
+            <HintStrip hintStore={hintStore} gutter={margin} onSelectPoint={panels.flyToPoint} />
+          )}
+        </View>
       </View>
     </View>
   );
@@ -53,7 +63,9 @@ export function ViewerControls({
 
 const useStyles = createStyles(({ spacing }) => ({
   frame: { position: 'absolute', pointerEvents: 'box-none' },
-  bottom: { position: 'absolute', gap: spacing.sm, pointerEvents: 'box-none' },
+  tools: { pointerEvents: 'box-none' },
+  toolsGap: { paddingTop: spacing.sm },
+  bottom: { position: 'absolute', pointerEvents: 'box-none' },
   messages: { flex: 1, gap: spacing.sm, pointerEvents: 'box-none' },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm, pointerEvents: 'box-none' },
 }));

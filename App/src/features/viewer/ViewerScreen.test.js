@@ -258,10 +258,10 @@ test('centres the body in the picture of a view, whatever panel is open', () => 
   expect(getSceneProps().insets).toMatchObject({ left: 0, right: 0 });
 });
 
-test('keeps labels clear of the measured bottom controls', () => {
+test('keeps labels clear of the status pills and callouts', () => {
   renderViewer({ window: PHONE_WINDOW });
 
-  fireEvent(screen.getByLabelText('Nearby points'), 'layout', {
+  fireEvent(screen.getByTestId('viewer-messages'), 'layout', {
     nativeEvent: { layout: { height: 200 } },
   });
 

@@ -9,6 +9,7 @@ const MIN_CONTROLS_WIDTH = 280;
 const MIN_DRAWING_TOOLS_WIDTH = 340;
 const MIN_CONTROL_ROW_WIDTH = 500;
 const MIN_VIEW_BAR_WIDTH = 760;
+const VIEW_BAR_WIDTH = 300;
 const CONTROL_PITCH = TOUCH_TARGET_SIZE + SPACING.sm;
 /** By the tab of Point Detail. Passages need more room than the model above them does. */
 const SHEET_HEIGHTS = {
@@ -56,9 +57,14 @@ function getControlColumnRects(size, edges, margin) {
   ];
 }
 
-/** The status pills, callouts and tools, which are stacked `height` dp high above the bottom edge. */
-function getBottomControlsRect(size, edges, height) {
-  return { x: 0, y: size.height - edges.bottom - height, width: size.width, height };
+/** An area of `width` by `height` dp in the bottom right corner of what the panels leave free. */
+function getCornerRect(size, edges, width, height) {
+  return {
+    x: size.width - edges.right - width,
+    y: size.height - edges.bottom - height,
+    width,
+    height,
+  };
 }
 
 /**
@@ -68,6 +74,7 @@ function getBottomControlsRect(size, edges, height) {
  */
 export function getViewerLayout(state) {
   const { size, safeArea, hasRail, isShortWindow, toolPanel, detailPanel, isDrawing } = state;
+  const { controlHeights } = state;
   const margin = hasRail && !isShortWindow ? SPACING.lg : SPACING.md;
   const sheetHeight =
     scaleHeight(state.windowHeight, SHEET_HEIGHTS[state.pointTab]) + safeArea.bottom;
@@ -83,9 +90,14 @@ export function getViewerLayout(state) {
   const topHeight = hasControls && !isCompact ? rowHeight : 0;
   // The same row is kept for the hints and the drawing tools, so that the model does not shift.
   const bottomHeight = hasBottomRow ? rowHeight : 0;
+  const hasViewBar = freeWidth >= MIN_VIEW_BAR_WIDTH;
+  const viewsWidth = margin + (hasViewBar ? VIEW_BAR_WIDTH : CONTROL_PITCH);
+  const toolsHeight = margin + controlHeights.tools;
   const controlRects = [
-    getBottomControlsRect(size, edges, state.bottomControlsHeight + margin),
-    ...(isCompact ? getControlColumnRects(size, edges, margin) : []),
+    getCornerRect(size, edges, freeWidth, toolsHeight + controlHeights.messages),
+    ...(isCompact
+      ? getControlColumnRects(size, edges, margin)
+      : [getCornerRect(size, edges, viewsWidth, toolsHeight + CONTROL_PITCH)]),
   ];
 
   return {
@@ -97,7 +109,7 @@ export function getViewerLayout(state) {
     // A hint would give away a hidden name.
     hasHints: state.areHintsEnabled && !state.areNamesHidden && !isDrawing && hasBottomRow,
     hasDrawingTools: isDrawing && !hasBottomPanel && freeWidth >= MIN_DRAWING_TOOLS_WIDTH,
-    hasViewBar: freeWidth >= MIN_VIEW_BAR_WIDTH,
+    hasViewBar,
     labelObstacles: hasControls ? controlRects : [],
     insets: { ...edges, top: edges.top + topHeight, bottom: edges.bottom + bottomHeight },
   };

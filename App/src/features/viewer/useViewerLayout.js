@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { useHasRail, useIsShortWindow } from '../../theme';
 import { getViewerLayout } from './getViewerLayout';
 
-export function useViewerLayout(size, { toolPanel, detailPanel, pointTab }, bottomControlsHeight) {
+export function useViewerLayout(size, { toolPanel, detailPanel, pointTab }, controlHeights) {
   const hasRail = useHasRail();
   const isShortWindow = useIsShortWindow();
   const windowHeight = useWindowDimensions().height;
@@ -25,7 +25,7 @@ export function useViewerLayout(size, { toolPanel, detailPanel, pointTab }, bott
         toolPanel,
         detailPanel,
         pointTab,
-        bottomControlsHeight,
+        controlHeights,
         isDrawing,
         areHintsEnabled,
         areNamesHidden,
@@ -39,7 +39,7 @@ export function useViewerLayout(size, { toolPanel, detailPanel, pointTab }, bott
       toolPanel,
       detailPanel,
       pointTab,
-      bottomControlsHeight,
+      controlHeights,
       isDrawing,
       areHintsEnabled,
       areNamesHidden,
