@@ -5,9 +5,11 @@ import { drawStroke, getTrunkPoint } from './support/drawingSteps.js';
 import { expect, test } from './support/fixtures.js';
 import {
   countScenePixels,
+  failNextUpload,
   findPixels,
   openViewer,
   pinch,
+  readScenePixels,
   showView,
   waitForScene,
 } from './support/viewport.js';
@@ -99,3 +101,41 @@ test('a pinch in draw mode leaves no mark', async ({ page }) => {
 
   await expect(page.getByRole('button', { name: 'Undo' })).toBeDisabled();
 });
+
+async function getInkCenter(page) {
+  await expectInk(page, 'red');
+  const pixels = findPixels(await readScenePixels(page), PEN_COLORS.red, 6);
+  const getMean = (axis) => pixels.reduce((sum, pixel) => sum + pixel[axis], 0) / pixels.length;
+  return { x: getMean('x'), y: getMean('y') };
+}
+
+async function restartAtDetail(page, detailLevel) {
+  const failure = detailLevel === 'low' ? await failNextUpload(page) : null;
+  const meshRequest = page.waitForRequest(new RegExp(`body-${detailLevel}`), { timeout: 0 });
+  await page.reload();
+  await meshRequest;
+  await waitForScene(page);
+  await failure?.dispose();
+}
+
+for (const [drawnDetail, shownDetail] of [
+  ['full', 'low'],
+  ['low', 'full'],
+]) {
+  test(`a stroke drawn at ${drawnDetail} detail keeps its position at ${shownDetail} detail`, async ({
+    page,
+  }) => {
+    await restartAtDetail(page, drawnDetail);
+    await page.getByRole('switch', { name: 'Draw' }).tap();
+    await drawStroke(page, 'Red', 0);
+    await page.getByRole('button', { name: 'Done' }).tap();
+    const drawnCenter = await getInkCenter(page);
+
+    await restartAtDetail(page, shownDetail);
+
+    const shownCenter = await getInkCenter(page);
+    expect(Math.hypot(shownCenter.x - drawnCenter.x, shownCenter.y - drawnCenter.y)).toBeLessThan(
+      1,
+    );
+  });
+}

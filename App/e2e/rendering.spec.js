@@ -2,6 +2,7 @@ import { POINT_COLORS } from '../src/theme/tokens.js';
 import { expect, test } from './support/fixtures.js';
 import {
   countScenePixels,
+  failNextUpload,
   getDifferenceRatio,
   moveCamera,
   openViewer,
@@ -61,14 +62,7 @@ test('the view survives loss of the GL context', async ({ page }) => {
 });
 
 test('GL_OUT_OF_MEMORY switches to the low-detail mesh with a toast', async ({ page }) => {
-  await page.addInitScript(() => {
-    const { prototype } = WebGL2RenderingContext;
-    const { getError } = prototype;
-    prototype.getError = function reportOutOfMemoryOnce() {
-      prototype.getError = getError;
-      return prototype.OUT_OF_MEMORY;
-    };
-  });
+  await failNextUpload(page);
   const lowDetailRequest = page.waitForRequest(/body-low/, { timeout: 0 });
 
   await page.goto('/atlas');

@@ -175,3 +175,15 @@ export function showOnlyLayers(page, names) {
     for (const name of names) await toggleLayer(page, name);
   });
 }
+
+/** From the next page load, the first GPU upload reports GL_OUT_OF_MEMORY. Dispose to stop. */
+export function failNextUpload(page) {
+  return page.addInitScript(() => {
+    const { prototype } = WebGL2RenderingContext;
+    const { getError } = prototype;
+    prototype.getError = function reportOutOfMemoryOnce() {
+      prototype.getError = getError;
+      return prototype.OUT_OF_MEMORY;
+    };
+  });
+}
