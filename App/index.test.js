@@ -36,7 +36,7 @@ test('starts on the atlas and opens every other tab with the device services', a
   expect(await screen.findByTestId('viewer')).toBeOnTheScreen();
 
   for (const [tabName, title] of [
-    ['Yunqi', 'Movements & Qi'],
+    ['Yunqi', 'Yunqi'],
     ['Timing', 'Timing'],
     ['Saved', /Saved/],
     ['Settings', 'Settings'],

@@ -8,6 +8,8 @@ export function emulateBackButton() {
     return { remove: () => handlers.delete(handler) };
   };
   document.addEventListener('keydown', (event) => {
-    if (event.key === 'Escape') [...handlers].reverse().some((handler) => handler());
+    // An open modal handles Escape itself, as it does the back button on Android.
+    if (event.key !== 'Escape' || document.querySelector('[aria-modal="true"]')) return;
+    [...handlers].reverse().some((handler) => handler());
   });
 }

@@ -12,6 +12,10 @@ const MODAL_PROPS = {
   animationType: 'slide',
 };
 
+/** iOS cannot present a sheet while the previous one, perhaps on another screen, slides away. */
+const DISMISSAL_DURATION_MS = 450;
+let dismissalEndTime = 0;
+
 /**
  * A modal bottom sheet for narrow windows, with no scrim, so that the model stays visible above it.
  * `onClose` reports a dismissal by the user. Nest dialogs inside `children`.
@@ -23,7 +27,16 @@ export function Sheet({ isVisible, height, onClose, children }) {
   const sheetRef = useRef(null);
 
   useEffect(() => {
-    if (isVisible) sheetRef.current.open();
+    if (!isVisible) return undefined;
+    const openSheet = () => sheetRef.current.open();
+    const delayMs = dismissalEndTime - Date.now();
+    let timeoutId;
+    if (delayMs > 0) timeoutId = setTimeout(openSheet, delayMs);
+    else openSheet();
+    return () => {
+      clearTimeout(timeoutId);
+      dismissalEndTime = Date.now() + DISMISSAL_DURATION_MS;
+    };
   }, [isVisible]);
 
   // The library keeps the callbacks of its first render, so each opening mounts a new sheet.

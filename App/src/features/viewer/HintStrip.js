@@ -27,10 +27,12 @@ export function HintStrip({ hintStore, gutter, onSelectPoint }) {
   const { t } = useTranslation('viewer');
   const pointCodes = useSyncExternalStore(hintStore.subscribe, hintStore.getPointCodes);
   const scrollViewRef = useRef(null);
+  const isScrolledRef = useRef(false);
   const [nearestCode] = pointCodes;
 
+  // Scrolling costs as much as the rest of a refresh, so it is skipped at the start of the strip.
   useEffect(() => {
-    scrollViewRef.current.scrollTo({ x: 0, animated: false });
+    if (isScrolledRef.current) scrollViewRef.current.scrollTo({ x: 0, animated: false });
   }, [nearestCode]);
 
   return (
@@ -40,6 +42,8 @@ export function HintStrip({ hintStore, gutter, onSelectPoint }) {
       role="toolbar"
       aria-label={t('hints.label')}
       showsHorizontalScrollIndicator={false}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => (isScrolledRef.current = nativeEvent.contentOffset.x > 0)}
       style={[styles.strip, { marginHorizontal: -gutter }]}
       contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
     >
