@@ -1,13 +1,14 @@
+import { openViewer } from '../support/viewport.js';
 import { test } from './fixtures.js';
 
 async function openSearch(page, t) {
-  await page.goto('/atlas');
+  await openViewer(page);
   await page.getByRole('button', { name: t('viewer:search.label'), exact: true }).tap();
   return page.getByRole('searchbox');
 }
 
 test('point detail', async ({ page, t, capture }) => {
-  await page.goto('/atlas?pointCode=CV12');
+  await openViewer(page, '?pointCode=CV12');
   await page.getByTestId('point-detail').waitFor();
   await capture('point-detail');
   await page
@@ -32,7 +33,7 @@ test('search and meridian detail', async ({ page, t, capture }) => {
 });
 
 test('point table', async ({ page, t, capture }) => {
-  await page.goto('/atlas');
+  await openViewer(page);
   const layersButton = page.getByRole('button', { name: t('viewer:layers.title') });
   const tableButton = page.getByRole('button', { name: t('viewer:layers.pointTable') });
   await layersButton.or(tableButton).first().waitFor();

@@ -1,8 +1,8 @@
+import { openViewer } from '../support/viewport.js';
 import { test } from './fixtures.js';
 
 test.beforeEach(async ({ page }) => {
-  await page.goto('/atlas');
-  await page.getByTestId('scene-label-point').first().waitFor();
+  await openViewer(page);
 });
 
 test('viewer', async ({ capture }) => {
@@ -32,7 +32,6 @@ test('hidden names', async ({ page, t, capture }) => {
 });
 
 test('selected point', async ({ page, capture }) => {
-  await page.goto('/atlas?pointCode=SP6');
-  await page.getByTestId('scene-label-selected').waitFor();
+  await openViewer(page, '?pointCode=SP6');
   await capture('viewer-point');
 });
