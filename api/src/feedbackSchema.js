@@ -24,10 +24,10 @@ export const FEEDBACK_SCHEMA = {
       pattern: '^[^\\u0000]*$',
     },
     pointCode: {
-      description: 'a point code such as ST36',
+      description: 'a point code such as ST36 or GV24+',
       type: 'string',
       nullable: true,
-      pattern: '^[A-Z]{2}[1-9][0-9]?$',
+      pattern: '^[A-Z]{2}[1-9][0-9]?\\+?$',
     },
     createdAt: {
       description: 'a date and time with an offset, such as 2026-01-31T08:00:00Z',

@@ -1,6 +1,7 @@
 /** The app's own validation and HTTP client against the real API. */
 import { once } from 'node:events';
 import http from 'node:http';
+import { ACUPOINTS } from '../../App/content/acupoints/points/index.js';
 import {
   createPayload,
   getStatusAfterResponse,
@@ -89,4 +90,14 @@ test('the client times out after 10 s without a response', async () => {
   jest.advanceTimersByTime(REQUEST_TIMEOUT_MS);
 
   await expect(request).rejects.toThrow('timeout of 10000ms exceeded');
+});
+
+test('accepts the code of every point in the atlas', async () => {
+  const refusedCodes = [];
+  for (const { code } of ACUPOINTS) {
+    const { itemStatus } = await sendItem(api.url, createFeedback({ pointCode: code }));
+    if (itemStatus !== 'sent') refusedCodes.push(code);
+  }
+
+  expect(refusedCodes).toEqual([]);
 });
