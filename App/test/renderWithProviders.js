@@ -20,7 +20,7 @@ function createFakeNavigation() {
 }
 
 /** Returns a store whose slices are their defaults merged with those of `state`. */
-export function createTestStore(services, state = {}) {
+function createTestStore(services, state = {}) {
   const defaultState = createStore(services).getState();
   const sliceEntries = Object.entries(state).map(([name, fields]) => [
     name,

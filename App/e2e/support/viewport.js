@@ -120,7 +120,7 @@ async function withTouchscreen(page, perform) {
  * Moves one finger along each `[start, end]` of `paths` at once. Unless `isFling`, the fingers
  * stop before they lift, so that there is no inertia.
  */
-export function dragFingers(page, paths, { isFling = false, stepCount = GESTURE_STEP_COUNT } = {}) {
+function dragFingers(page, paths, { isFling = false, stepCount = GESTURE_STEP_COUNT } = {}) {
   const getPoints = (fraction) =>
     paths.map(([start, end]) => ({
       x: start.x + (end.x - start.x) * fraction,

@@ -65,7 +65,3 @@ export function getExcerpts(pointCode, { script = 'simplified' } = {}) {
     };
   });
 }
-
-export function getExcerptCount(pointCode) {
-  return loadLinks(pointCode).length;
-}

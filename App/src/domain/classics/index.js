@@ -1,7 +1,7 @@
 import { getExcerpts, hasText } from './excerpts';
 
 export { BOOKS, getBook, SUWEN } from './books';
-export { getExcerptCount, getExcerpts } from './excerpts';
+export { getExcerpts } from './excerpts';
 export { getIndication, searchIndications, summarizeIndications } from './indications';
 export { OMISSION_TOKEN, splitPassage } from './omissions';
 

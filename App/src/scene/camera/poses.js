@@ -25,7 +25,7 @@ export const HOME_POSE = {
 };
 
 /** Returns the angle in [-π, π) that turns `from` into `to`. */
-export function getAngleDifference(from, to) {
+function getAngleDifference(from, to) {
   return euclideanModulo(to - from + Math.PI, 2 * Math.PI) - Math.PI;
 }
 

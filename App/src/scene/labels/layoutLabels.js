@@ -17,7 +17,7 @@ const NOTE_ANCHOR_RADIUS_DP = 3;
 /** Labelled points are at least this far apart at first, so that labels cover the whole view. */
 const SPREAD_DISTANCE_DP = 52;
 
-export function getLabelLimit({ pose, rect }) {
+function getLabelLimit({ pose, rect }) {
   const areaLimit = (rect.width * rect.height) / AREA_PER_LABEL_DP2;
   return Math.round(Math.min(LABELS_PER_ZOOM * pose.zoom, areaLimit, MAX_LABEL_COUNT));
 }
