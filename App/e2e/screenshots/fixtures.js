@@ -9,6 +9,13 @@ export { expect } from '../support/fixtures.js';
 /** Longer than any panel, dialog or camera transition. */
 const SETTLE_DURATION_MS = 900;
 
+/** A software-rendered 3D frame can take seconds, and holds up every animation meanwhile. */
+function waitForFrames(page) {
+  return page.evaluate(async () => {
+    for (let frame = 0; frame < 3; frame += 1) await new Promise(requestAnimationFrame);
+  });
+}
+
 function readNamespaces(language) {
   const directory = path.join(SOURCE_DIRECTORY, 'i18n', 'locales', language);
   const fileNames = fs.readdirSync(directory).filter((fileName) => fileName.endsWith('.json'));
@@ -34,7 +41,9 @@ export const test = base.extend({
   /** `capture(name)` writes App/screenshots/<project>/<name>.png. */
   capture: async ({ page }, use, testInfo) => {
     await use(async (name) => {
+      await waitForFrames(page);
       await page.waitForTimeout(SETTLE_DURATION_MS);
+      await waitForFrames(page);
       const directory = path.join(APP_DIRECTORY, 'screenshots', testInfo.project.name);
       await page.screenshot({ path: path.join(directory, `${name}.png`) });
     });
