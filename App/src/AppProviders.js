@@ -5,7 +5,7 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
-import { ToastProvider } from './components';
+import { SheetProvider, ToastProvider } from './components';
 import { createI18n, resolveLanguage } from './i18n';
 import { ServicesContext } from './services/ServicesContext';
 import { MotionProvider, ThemeProvider } from './theme';
@@ -28,7 +28,9 @@ export function AppProviders({ services, children }) {
           <MotionProvider>
             <GestureHandlerRootView>
               <SafeAreaProvider>
-                <ToastProvider>{children}</ToastProvider>
+                <SheetProvider>
+                  <ToastProvider>{children}</ToastProvider>
+                </SheetProvider>
               </SafeAreaProvider>
             </GestureHandlerRootView>
           </MotionProvider>

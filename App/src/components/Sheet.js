@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { createContext, useContext, useEffect, useRef } from 'react';
 import RawBottomSheet from 'react-native-raw-bottom-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, useTransitionDuration } from '../theme';
@@ -14,7 +14,13 @@ const MODAL_PROPS = {
 
 /** iOS cannot present a sheet while the previous one, perhaps on another screen, slides away. */
 const DISMISSAL_DURATION_MS = 450;
-let dismissalEndTime = 0;
+
+const DismissalEndTimeContext = createContext(null);
+
+/** Lets the sheets below it know when the last one has left the screen. */
+export function SheetProvider({ children }) {
+  return <DismissalEndTimeContext value={useRef(0)}>{children}</DismissalEndTimeContext>;
+}
 
 /**
  * A modal bottom sheet for narrow windows, with no scrim, so that the model stays visible above it.
@@ -25,19 +31,20 @@ export function Sheet({ isVisible, height, onClose, children }) {
   const insets = useSafeAreaInsets();
   const duration = useTransitionDuration();
   const sheetRef = useRef(null);
+  const dismissalEndTimeRef = useContext(DismissalEndTimeContext);
 
   useEffect(() => {
     if (!isVisible) return undefined;
     const openSheet = () => sheetRef.current.open();
-    const delayMs = dismissalEndTime - Date.now();
+    const delayMs = dismissalEndTimeRef.current - Date.now();
     let timeoutId;
     if (delayMs > 0) timeoutId = setTimeout(openSheet, delayMs);
     else openSheet();
     return () => {
       clearTimeout(timeoutId);
-      dismissalEndTime = Date.now() + DISMISSAL_DURATION_MS;
+      dismissalEndTimeRef.current = Date.now() + DISMISSAL_DURATION_MS;
     };
-  }, [isVisible]);
+  }, [isVisible, dismissalEndTimeRef]);
 
   // The library keeps the callbacks of its first render, so each opening mounts a new sheet.
   if (!isVisible) return null;

@@ -23,7 +23,7 @@ export { PointName, usePointName } from './PointName';
 export { Screen, useScreenGutter } from './Screen';
 export { SectionHeader } from './SectionHeader';
 export { SegmentedControl } from './SegmentedControl';
-export { Sheet } from './Sheet';
+export { Sheet, SheetProvider } from './Sheet';
 export { Slider } from './Slider';
 export { StatusPill } from './StatusPill';
 export { Switch, SwitchRow } from './SwitchRow';
