@@ -1,4 +1,4 @@
-import { abridgePassage, createReadings } from './createReadings.js';
+import { abridgeToLead, createReadings } from './createReadings.js';
 
 const SUMMARY = { en: 'Summary', zh: '提要' };
 const DEFINITIONS = [
@@ -6,20 +6,20 @@ const DEFINITIONS = [
 ];
 
 test('keeps a short passage whole', () => {
-  expect(abridgePassage('甲甲，乙乙。')).toEqual({ text: '甲甲，乙乙。', expansions: [] });
+  expect(abridgeToLead('甲甲，乙乙。')).toEqual({ text: '甲甲，乙乙。', expansions: [] });
 });
 
 test('abridges a long passage at the end of a sentence', () => {
   const remainder = `乙乙，${'丙'.repeat(50)}。`;
 
-  expect(abridgePassage(`甲甲。${remainder}`)).toEqual({
+  expect(abridgeToLead(`甲甲。${remainder}`)).toEqual({
     text: '甲甲。[…]',
     expansions: [{ token: '[…]', detail: remainder }],
   });
 });
 
 test('abridges one long sentence at the end of a clause', () => {
-  expect(abridgePassage(`甲甲，${'乙'.repeat(50)}。`).text).toBe('甲甲，[…]');
+  expect(abridgeToLead(`甲甲，${'乙'.repeat(50)}。`).text).toBe('甲甲，[…]');
 });
 
 test('stores a passage in both scripts', () => {

@@ -7,6 +7,7 @@ export const step = {
   inputPaths: [
     path.join(CONTENT_DIRECTORY, 'readings'),
     path.join(CONTENT_DIRECTORY, 'classics', 'editions'),
+    path.join(SOURCE_DIRECTORY, 'domain', 'classics', 'omissions.js'),
     path.join(SOURCE_DIRECTORY, 'domain', 'yunqi', 'readingIds.js'),
     ...EDITION_FILE_PATHS,
   ],

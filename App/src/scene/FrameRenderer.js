@@ -18,23 +18,21 @@ function throwIfOutOfMemory(context) {
 
 /** Renders a frame whenever the camera changes, and reports what goes wrong in doing so. */
 export function FrameRenderer({ controller, onFirstFrame, onError }) {
-  const { rig, invalidated } = controller.scene;
+  const { rig } = controller.scene;
   const invalidate = useThree((state) => state.invalidate);
   const { width, height } = useThree((state) => state.size);
   const uploadedGeometryCountRef = useRef(0);
 
   useEffect(() => {
     const requestFrame = () => invalidate();
-    const unsubscribers = [rig.changed, invalidated].map(({ subscribe }) =>
-      subscribe(requestFrame),
-    );
+    const unsubscribe = rig.changed.subscribe(requestFrame);
     const appStateSubscription = AppState.addEventListener('change', requestFrame);
     requestFrame();
     return () => {
-      unsubscribers.forEach((unsubscribe) => unsubscribe());
+      unsubscribe();
       appStateSubscription.remove();
     };
-  }, [rig, invalidated, invalidate]);
+  }, [rig, invalidate]);
 
   useEffect(() => {
     const timeoutId = setTimeout(() => invalidate(), RESIZE_REDRAW_DELAY_MS);

@@ -21,7 +21,6 @@ import { raycastScreenPoint } from './picking/visibility';
  */
 export function createViewportController() {
   const rig = createCameraRig();
-  const invalidated = createSignal();
   const activeMarkersChanged = createSignal();
 
   let model = null;
@@ -55,7 +54,6 @@ export function createViewportController() {
 
   const scene = {
     rig,
-    invalidated,
     activeMarkersChanged,
     getActiveMarker,
     setActiveMarkers,
@@ -97,7 +95,6 @@ export function createViewportController() {
     reset: () => flyTo(() => HOME_POSE),
     setCamera: (camera) => flyTo(() => deserializeCamera(camera)),
     getCamera: () => serializeCamera(rig.getFinalView()),
-    invalidate: invalidated.emit,
     getMetresPerDp: (position) => getMetresPerDp(rig.getView(), new Vector3(...position)),
 
     zoomBy(factor, screenPoint = rig.getView().center) {

@@ -1,3 +1,4 @@
+import { measureDistance } from '../geometry/ribbons';
 import { simplifyPolyline } from './simplifyPolyline';
 
 const SAMPLE_SPACING_DP = 4;
@@ -11,7 +12,6 @@ const JUMP_DISTANCE_DP = 12;
 const SIMPLIFY_TOLERANCE_DP = 0.2;
 
 const measureScreenDistance = (a, b) => Math.hypot(b.x - a.x, b.y - a.y);
-const measureDistance = (a, b) => Math.hypot(b[0] - a[0], b[1] - a[1], b[2] - a[2]);
 const roundTo = (value, digitCount) => Number(value.toFixed(digitCount));
 
 function interpolate(a, b, fraction) {

@@ -8,7 +8,7 @@ const DEFAULT_TANGENT = [1, 0, 0];
 const NO_NORMAL = [0, 0, 0];
 const CAP_PAIR_COUNT = 2;
 
-function measureDistance(a, b) {
+export function measureDistance(a, b) {
   return Math.hypot(b[0] - a[0], b[1] - a[1], b[2] - a[2]);
 }
 

@@ -15,7 +15,7 @@ import { getStandardMeridian } from '../../domain/timing';
 const DAYLIGHT_SAVING_MINUTES = 60;
 
 /** Converts text with `parseText`, whose error code becomes the message. Optional text may be empty. */
-function createTextSchema(parseText, { isOptional = false } = {}) {
+function createParsedSchema(parseText, { isOptional = false } = {}) {
   return Joi.any().custom((text, helpers) => {
     const { value, errorCode } = parseText(text ?? '');
     if (isOptional && errorCode === 'empty') return null;
@@ -24,13 +24,13 @@ function createTextSchema(parseText, { isOptional = false } = {}) {
 }
 
 const locationSchema = Joi.object({
-  longitudeText: createTextSchema(parseLongitude, { isOptional: true }),
-  utcOffsetText: createTextSchema(parseUtcOffset, { isOptional: true }),
+  longitudeText: createParsedSchema(parseLongitude, { isOptional: true }),
+  utcOffsetText: createParsedSchema(parseUtcOffset, { isOptional: true }),
 });
 
 const dateTimeSchema = Joi.object({
-  date: createTextSchema(parseDate),
-  timeText: createTextSchema(parseTime),
+  date: createParsedSchema(parseDate),
+  timeText: createParsedSchema(parseTime),
 });
 
 /** Returns the parsed value of each field (null if it is invalid) and the error codes by field. */
