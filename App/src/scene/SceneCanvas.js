@@ -6,6 +6,9 @@ import { FrameRenderer } from './FrameRenderer';
 /** `manual` stops Fiber from overwriting the projection that FrameRenderer sets. */
 const CAMERA_OPTIONS = { manual: true };
 
+/** Every mesh is modelled in world coordinates, so no object's matrix changes between frames. */
+const SCENE_OPTIONS = { matrixWorldAutoUpdate: false };
+
 function throwShaderError(context, program) {
   throw new Error(`Shader program failed to link: ${context.getProgramInfoLog(program)}`);
 }
@@ -28,7 +31,13 @@ export const SceneCanvas = memo(function SceneCanvas({ stateRef, children, ...re
 
   return (
     <View style={styles.canvas}>
-      <Canvas key={canvasKey} frameloop="demand" camera={CAMERA_OPTIONS} onCreated={handleCreated}>
+      <Canvas
+        key={canvasKey}
+        frameloop="demand"
+        camera={CAMERA_OPTIONS}
+        scene={SCENE_OPTIONS}
+        onCreated={handleCreated}
+      >
         <FrameRenderer {...rendererProps} />
         {children}
       </Canvas>

@@ -7,8 +7,12 @@ const DRAW_SLOP_DP = 1;
 const DOUBLE_TAP_DELAY_MS = 250;
 const DOUBLE_TAP_SLOP_DP = 32;
 
-/** The centre comes from the touches, because `focalX` is not relative to the view everywhere. */
-function createPinchGesture(controller) {
+/**
+ * The centre comes from the touches, because `focalX` is not relative to the view everywhere.
+ * A gesture with any touch callback sends an event for every move, so only this one has them, and
+ * it passes new touches on to `onTouchesDown`.
+ */
+function createPinchGesture(controller, onTouchesDown) {
   let center;
   function trackCenter({ allTouches }) {
     const getMean = (axis) =>
@@ -17,7 +21,10 @@ function createPinchGesture(controller) {
   }
   return Gesture.Pinch()
     .runOnJS(true)
-    .onTouchesDown(trackCenter)
+    .onTouchesDown((event) => {
+      trackCenter(event);
+      onTouchesDown(event);
+    })
     .onTouchesMove(trackCenter)
     .onChange(({ scaleChange }) => controller.zoomBy(scaleChange, center));
 }
@@ -32,7 +39,6 @@ function createGesture(controller, model, callbacksRef, isDrawing) {
     .runOnJS(true)
     .averageTouches(true)
     .minDistance(isDrawing ? DRAW_SLOP_DP : TAP_SLOP_DP)
-    .onTouchesDown(drag.onTouchesDown)
     .onBegin(drag.onBegin)
     .onChange(drag.onChange)
     .onEnd(drag.onEnd)
@@ -55,7 +61,7 @@ function createGesture(controller, model, callbacksRef, isDrawing) {
     .onFinalize(() => callbacksRef.current.onPressChange(null));
 
   return Gesture.Race(
-    Gesture.Simultaneous(pan, createPinchGesture(controller)),
+    Gesture.Simultaneous(pan, createPinchGesture(controller, drag.onTouchesDown)),
     Gesture.Exclusive(doubleTap, tap),
   );
 }

@@ -21,19 +21,29 @@ const Hint = memo(function Hint({ point, onSelectPoint }) {
   );
 });
 
+/** Subscribes below the ScrollView, so that a refresh does not render the ScrollView again. */
+function HintList({ hintStore, onSelectPoint }) {
+  const pointCodes = useSyncExternalStore(hintStore.subscribe, hintStore.getPointCodes);
+  return pointCodes.map((code) => (
+    <Hint key={code} point={getPoint(code)} onSelectPoint={onSelectPoint} />
+  ));
+}
+
 /** The nearest points. The strip scrolls through the `gutter` (dp) on each side of its parent. */
 export function HintStrip({ hintStore, gutter, onSelectPoint }) {
   const styles = useStyles();
   const { t } = useTranslation('viewer');
-  const pointCodes = useSyncExternalStore(hintStore.subscribe, hintStore.getPointCodes);
   const scrollViewRef = useRef(null);
   const isScrolledRef = useRef(false);
-  const [nearestCode] = pointCodes;
 
   // Scrolling costs as much as the rest of a refresh, so it is skipped at the start of the strip.
-  useEffect(() => {
-    if (isScrolledRef.current) scrollViewRef.current.scrollTo({ x: 0, animated: false });
-  }, [nearestCode]);
+  useEffect(
+    () =>
+      hintStore.subscribe(() => {
+        if (isScrolledRef.current) scrollViewRef.current.scrollTo({ x: 0, animated: false });
+      }),
+    [hintStore],
+  );
 
   return (
     <ScrollView
@@ -47,9 +57,7 @@ export function HintStrip({ hintStore, gutter, onSelectPoint }) {
       style={[styles.strip, { marginHorizontal: -gutter }]}
       contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
     >
-      {pointCodes.map((code) => (
-        <Hint key={code} point={getPoint(code)} onSelectPoint={onSelectPoint} />
-      ))}
+      <HintList hintStore={hintStore} onSelectPoint={onSelectPoint} />
     </ScrollView>
   );
 }

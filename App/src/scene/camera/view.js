@@ -98,8 +98,9 @@ export function applyView(view, camera) {
   const near = Math.max(bodyDepth - depthRadius, DEPTH_MARGIN_METRES);
   const scale = near / focalLengthDp;
 
-  camera.position.copy(view.eye);
-  camera.lookAt(view.pose.target);
+  camera.matrixAutoUpdate = false;
+  camera.matrix.makeBasis(view.right, view.up, view.backward).setPosition(view.eye);
+  camera.matrixWorldNeedsUpdate = true;
   camera.projectionMatrix.makePerspective(
     -center.x * scale,
     (viewport.width - center.x) * scale,

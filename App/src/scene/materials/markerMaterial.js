@@ -86,6 +86,11 @@ function createSrgbColor(hex) {
   return new Color(hex).convertLinearToSRGB();
 }
 
+/** three would flatten an array of Color objects again for every frame. */
+function packSrgbColors(hexColors) {
+  return new Float32Array(hexColors.flatMap((hex) => createSrgbColor(hex).toArray()));
+}
+
 function getRingColor(element) {
   return element === 'metal' ? SCENE_COLORS.darkMarkerRing : VIEWPORT_COLORS.markerRing;
 }
@@ -96,8 +101,8 @@ export function createMarkerMaterial({ isFarSide = false } = {}) {
   return createScreenSpaceMaterial({
     defines: { IS_FAR_SIDE: isFarSide },
     uniforms: {
-      fillColors: { value: Object.values(POINT_COLORS).map(createSrgbColor) },
-      ringColors: { value: MARKER_ELEMENTS.map(getRingColor).map(createSrgbColor) },
+      fillColors: { value: packSrgbColors(Object.values(POINT_COLORS)) },
+      ringColors: { value: packSrgbColors(MARKER_ELEMENTS.map(getRingColor)) },
       selectionColor: { value: createSrgbColor(SCENE_COLORS.selection) },
       size: { value: new Vector3(radiusMetres, minRadiusDp, maxRadiusDp) },
       smallBodySize: {

@@ -38,8 +38,9 @@ export function listMarkersNear(view, markers, screenPoint, radius) {
   const entries = [];
   for (const marker of markers) {
     const { x, y } = projectPosition(view, marker.position);
-    const distance = Math.hypot(x - screenPoint.x, y - screenPoint.y);
-    if (distance <= radius) entries.push({ marker, x, y, distance });
+    const squaredDistance = (x - screenPoint.x) ** 2 + (y - screenPoint.y) ** 2;
+    if (squaredDistance > radius * radius) continue;
+    entries.push({ marker, x, y, distance: Math.sqrt(squaredDistance) });
   }
   return entries.sort((a, b) => a.distance - b.distance);
 }
