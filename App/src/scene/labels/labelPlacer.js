@@ -5,6 +5,7 @@ import { createOccupancyGrid } from './occupancyGrid';
 const EDGE_MARGIN_DP = 4;
 const BODY_MARGIN_DP = 3;
 const LEADER_STUB_DP = 12;
+const CLAMPED_GAP_DP = 6;
 const MAX_SHIFT_WIDTH_RATIO = 0.27;
 
 /** A leader is tested against other markers from this far beyond its own. */
@@ -84,6 +85,21 @@ function findStackedPlacement(grid, bounds, { anchor, width, height }) {
     return { rect: { x, y, width, height }, direction: 0, leader: createLeader(anchor, end) };
   }
   return null;
+}
+
+/** Directly above or below the anchor, on the side with more room, whatever that covers. */
+function getClampedPlacement(bounds, { anchor, width, height }) {
+  const isAbove = anchor.y > bounds.y + bounds.height / 2;
+  const gap = anchor.radius + CLAMPED_GAP_DP;
+  const preferredY = isAbove ? anchor.y - gap - height : anchor.y + gap;
+  const x = MathUtils.clamp(anchor.x - width / 2, bounds.x, bounds.x + bounds.width - width);
+  const y = MathUtils.clamp(preferredY, bounds.y, bounds.y + bounds.height - height);
+  const end = {
+    x: MathUtils.clamp(anchor.x, x + height / 2, x + width - height / 2),
+    y: y + height / 2,
+  };
+  const leader = createLeader(anchor, end);
+  return { rect: { x, y, width, height }, direction: 0, leader, isOverSkin: true };
 }
 
 /**
@@ -172,5 +188,10 @@ export function createLabelPlacer(view, spheres, markerAnchors, obstacles) {
     );
   }
 
-  return { findPlacement, findNearPlacement, findAnyPlacement, occupy };
+  /** For the first label only, which must be shown: as a last resort it ignores the obstacles. */
+  function getGuaranteedPlacement(request) {
+    return findAnyPlacement(request) ?? getClampedPlacement(bounds, request);
+  }
+
+  return { findPlacement, findNearPlacement, getGuaranteedPlacement, occupy };
 }

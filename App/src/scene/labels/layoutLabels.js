@@ -11,6 +11,7 @@ const LABELS_PER_ZOOM = 12;
 const AREA_PER_LABEL_DP2 = 9000;
 const SPARE_ATTEMPT_COUNT = 16;
 const MIN_ZOOM_FOR_SKIN_LABELS = 2.2;
+const MIN_OVERVIEW_LABEL_COUNT = 3;
 const MIN_FACING = 0.05;
 const NOTE_ANCHOR_RADIUS_DP = 3;
 
@@ -20,6 +21,20 @@ const SPREAD_DISTANCE_DP = 52;
 function getLabelLimit({ pose, rect }) {
   const areaLimit = (rect.width * rect.height) / AREA_PER_LABEL_DP2;
   return Math.round(Math.min(LABELS_PER_ZOOM * pose.zoom, areaLimit, MAX_LABEL_COUNT));
+}
+
+/**
+ * Labels cover the skin in a close-up, and in an overview that has too little room beside the body.
+ * They never do while a measurement guide lies on it.
+ */
+function listPasses(view, { guideNotes }) {
+  const limit = getLabelLimit(view);
+  if (guideNotes.length > 0) return [{ limit, canCoverSkin: false }];
+  if (view.pose.zoom >= MIN_ZOOM_FOR_SKIN_LABELS) return [{ limit, canCoverSkin: true }];
+  return [
+    { limit, canCoverSkin: false },
+    { limit: Math.min(limit, MIN_OVERVIEW_LABEL_COUNT), canCoverSkin: true },
+  ];
 }
 
 /** Whether the selected `marker` is on show. The skin fades for a concealed one. */
@@ -98,11 +113,9 @@ function isNearLabelled({ x, y }, labels) {
 }
 
 /** Appends to `labels` in order of rank. A ray is cast only for a label that has found room. */
-function addPointLabels(labels, candidates, placer, { view, model, options }) {
-  const limit = getLabelLimit(view);
-  const labelledCodes = new Set([options.selectedMarker?.code]);
-  const canCoverSkin =
-    view.pose.zoom >= MIN_ZOOM_FOR_SKIN_LABELS && options.guideNotes.length === 0;
+function addPointLabels(labels, candidates, placer, context, { limit, canCoverSkin }) {
+  const { view, model, options } = context;
+  const labelledCodes = new Set([options.selectedMarker?.code, ...labels.map(({ code }) => code)]);
   let attemptCount = 0;
 
   const isFull = () => labels.length >= limit || attemptCount >= limit + SPARE_ATTEMPT_COUNT;
@@ -145,7 +158,7 @@ export function layoutLabels(view, model, options) {
   for (const request of requiredRequests) {
     const placement =
       request.content.kind === 'selected'
-        ? placer.findAnyPlacement(request)
+        ? placer.getGuaranteedPlacement(request)
         : placer.findNearPlacement(request);
     if (!placement) continue;
     placer.occupy(placement);
@@ -158,6 +171,8 @@ export function layoutLabels(view, model, options) {
       ({ marker }) => !highlightedMeridianId || isOnMeridian(marker.point, highlightedMeridianId),
     )
     .sort((a, b) => b.score - a.score);
-  addPointLabels(labels, rankedCandidates, placer, { view, model, options });
+  for (const pass of listPasses(view, options)) {
+    addPointLabels(labels, rankedCandidates, placer, { view, model, options }, pass);
+  }
   return labels;
 }

@@ -9,7 +9,10 @@ import {
 import { frameMarker } from '../camera/framing';
 import { createView, isInsideRect, NO_INSETS } from '../camera/view';
 import { raycastScreenPoint } from '../picking/visibility';
-import { layoutLabels, MAX_LABEL_COUNT } from './layoutLabels';
+import { isSelectionVisible, layoutLabels, MAX_LABEL_COUNT } from './layoutLabels';
+
+const SMALL_PHONE_SIZE = { width: 360, height: 570 };
+const CLASSICS_SHEET_INSETS = { ...NO_INSETS, top: 24, bottom: 404 };
 
 const model = loadSceneModel();
 const getMarker = (code) => model.markersByCode.get(code)[0];
@@ -92,16 +95,45 @@ test('labels increase with zoom, up to 60', () => {
   expect(counts[2]).toBeLessThanOrEqual(MAX_LABEL_COUNT);
 });
 
-test('every selected point is labelled, even in large pinyin above a sheet', () => {
-  const homeView = createHomeView({}, PHONE_VIEWPORT);
+test.each([
+  ['a sheet', PHONE_VIEWPORT],
+  ['the Classics sheet of a small phone', { ...SMALL_PHONE_SIZE, insets: CLASSICS_SHEET_INSETS }],
+])('every selected point is labelled, even in large pinyin above %s', (_, viewport) => {
+  const homeView = createHomeView({}, viewport);
   const options = { labelLanguage: 'pinyin', fontScale: 1.5, areNamesHidden: true };
 
   const unlabelledMarkers = model.markers.filter((selectedMarker) => {
-    const view = createView(frameMarker(homeView, model, selectedMarker), PHONE_VIEWPORT);
+    const view = createView(frameMarker(homeView, model, selectedMarker), viewport);
     return getLabels(view, { ...options, selectedMarker })[0]?.code !== selectedMarker.code;
   });
 
   expect(unlabelledMarkers.map(({ code }) => code)).toEqual([]);
+});
+
+test('a visible selected point has a label inside the view, even if obstacles fill it', () => {
+  fc.assert(
+    fc.property(viewArbitrary(model), fc.constantFrom(...model.markers), (view, selectedMarker) => {
+      fc.pre(isSelectionVisible(view, model.bvh, selectedMarker));
+
+      const [label] = getLabels(view, { selectedMarker, obstacles: [view.rect], fontScale: 1.5 });
+
+      expect(label.code).toBe(selectedMarker.code);
+      expect(listCorners(label.rect).filter((point) => !isInsideRect(point, view.rect))).toEqual(
+        [],
+      );
+    }),
+    { seed: 61, numRuns: 40 },
+  );
+});
+
+test('an overview with no room beside the body has three labels on the skin', () => {
+  const view = createHomeView({ zoom: 2 }, { ...SMALL_PHONE_SIZE, insets: NO_INSETS });
+  const visibleMarkers = model.markers.filter(({ code }) => code.startsWith('CV'));
+  const options = { labelLanguage: 'pinyin', fontScale: 1.5 };
+
+  const labels = getLabels(view, { ...options, visibleMarkers });
+
+  expect(labels.map(({ isOverSkin }) => isOverSkin)).toEqual([true, true, true]);
 });
 
 test('hiding names leaves only the selected one', () => {
