@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler, Dimensions } from 'react-native';
+import { BackHandler, Dimensions, ScrollView } from 'react-native';
 import {
   PHONE_WINDOW,
   renderWithProviders,
@@ -95,6 +95,18 @@ test('flies to a tapped hint', () => {
   pressControl('button', /SP3/);
 
   expect(services.viewportController.flyToPoint).toHaveBeenCalledWith('SP3');
+});
+
+test('scrolls back to the nearest hint when the hints change', () => {
+  renderViewer();
+  act(() => getSceneProps().onHintsChange(['SP3', 'SP4']));
+  fireEvent.scroll(screen.getByLabelText('Nearby points'), {
+    nativeEvent: { contentOffset: { x: 120 } },
+  });
+
+  act(() => getSceneProps().onHintsChange(['ST36']));
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ x: 0, animated: false });
 });
 
 test('stops computing hints when they are switched off', () => {
