@@ -1,10 +1,10 @@
 /** Renders the app icons and the splash logo into the native projects. */
 import fs from 'node:fs';
-import { createRequire } from 'node:module';
 import path from 'node:path';
 import { initWasm, Resvg } from '@resvg/resvg-wasm';
 import { PNG } from 'pngjs';
 import { APP_DIRECTORY } from '../App/content/paths.js';
+import { readPackageFile } from '../App/content/readPackageFile.js';
 import { BRAND_COLORS } from '../App/src/theme/tokens.js';
 
 const ANDROID_RESOURCES = 'android/app/src/main/res';
@@ -23,8 +23,6 @@ const LAYOUTS = {
   androidSplash: { size: 288, iconSize: 120 },
   iosSplash: { size: 120, iconSize: 120 },
 };
-
-const readPackageFile = (name) => fs.readFileSync(createRequire(import.meta.url).resolve(name));
 
 await initWasm(readPackageFile('@resvg/resvg-wasm/index_bg.wasm'));
 const fontBuffers = [

@@ -1,9 +1,9 @@
 import fs from 'node:fs';
-import { createRequire } from 'node:module';
 import subsetFont from 'subset-font';
 import { FONT_FAMILIES } from '../../src/theme/tokens.js';
 import { writeGeneratedFile } from '../generatedFiles.js';
 import { listFiles } from '../listFiles.js';
+import { readPackageFile } from '../readPackageFile.js';
 
 /** Latin, with the accented letters that users type in titles and feedback. */
 const LATIN_CHARACTERS = String.fromCodePoint(
@@ -19,10 +19,8 @@ function collectCharacters(rootPaths) {
 }
 
 async function writeSubset(family, sourceFile, characters) {
-  const sourcePath = createRequire(import.meta.url).resolve(`@expo-google-fonts/${sourceFile}`);
-  const subset = await subsetFont(fs.readFileSync(sourcePath), characters, {
-    targetFormat: 'truetype',
-  });
+  const font = readPackageFile(`@expo-google-fonts/${sourceFile}`);
+  const subset = await subsetFont(font, characters, { targetFormat: 'truetype' });
   writeGeneratedFile(`fonts/${family}.ttf`, subset);
 }
 

@@ -1,17 +1,12 @@
-import fs from 'node:fs';
-import { createRequire } from 'node:module';
 import { initWasm, Resvg } from '@resvg/resvg-wasm';
 import { PNG } from 'pngjs';
+import { readPackageFile } from '../readPackageFile.js';
 import { createCamera } from './camera.js';
 import { drawOverlay, drawText } from './overlay.js';
 import { rasterizeMeshes } from './rasterize.js';
 
 const SCALE_BAR_METRES = 0.02;
 const FONT_PATH = '@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf';
-
-function readPackageFile(specifier) {
-  return fs.readFileSync(createRequire(import.meta.url).resolve(specifier));
-}
 
 const wasmInitialization = initWasm(readPackageFile('@resvg/resvg-wasm/index_bg.wasm'));
 

@@ -10,7 +10,7 @@ import {
 } from './camera/framing';
 import { zoomBy } from './camera/manipulation';
 import { arePosesEqual, deserializeCamera, HOME_POSE, serializeCamera } from './camera/poses';
-import { getMetresPerDp, projectPosition } from './camera/view';
+import { getMetresPerDp } from './camera/view';
 import { createSignal } from './createSignal';
 import { raycastScreenPoint } from './picking/visibility';
 
@@ -103,11 +103,6 @@ export function createViewportController() {
 
     subscribeToCameraRest(listener) {
       return rig.restChanged.subscribe((isAtRest) => isAtRest && listener());
-    },
-
-    projectPoint(position) {
-      const { x, y } = projectPosition(rig.getView(), new Vector3(...position));
-      return { x, y };
     },
 
     /** Returns the hit on the full-detail mesh under the screen point, or null. */

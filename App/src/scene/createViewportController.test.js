@@ -177,7 +177,7 @@ test('an idle camera asks for no frames', () => {
 
 test('raycastSkin returns a triangle and weights that give back its position', () => {
   const controller = createController();
-  const { x, y } = controller.projectPoint([0.05, 1.2, 0.1]);
+  const { x, y } = projectPosition(controller.scene.rig.getView(), new Vector3(0.05, 1.2, 0.1));
 
   const { triangleId, barycentricCoordinates, position } = controller.raycastSkin(x, y);
 

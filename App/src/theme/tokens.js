@@ -73,6 +73,7 @@ export const SHADOWS = {
 };
 
 export const TOUCH_TARGET_SIZE = 44;
+export const DETAIL_PANEL_WIDTH = 360;
 export const WIDE_LAYOUT_MIN_WIDTH = 840;
 export const SHORT_WINDOW_MAX_HEIGHT = 480;
 export const TRANSITION_DURATION_MS = 200;

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState, EntranceView, Screen } from '../../components';
-import { createStyles, SPACING, useIsWideLayout } from '../../theme';
+import { createStyles, DETAIL_PANEL_WIDTH, SPACING, useIsWideLayout } from '../../theme';
 import { PointDetail, PointDetailSheet } from '../point-detail';
 import { LocationNotice } from './LocationNotice';
 import { LocationPanel } from './LocationPanel';
@@ -14,7 +14,6 @@ import { TimingResult } from './TimingResult';
 import { useTimingForm } from './useTimingForm';
 import { useTimingLayout } from './useTimingLayout';
 
-const DETAIL_PANEL_WIDTH = 380;
 const SHEET_HEIGHT_FRACTION = 0.75;
 
 export function TimingScreen() {

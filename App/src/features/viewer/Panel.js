@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EntranceView } from '../../components';
-import { createStyles, SHADOWS, SPACING } from '../../theme';
-import { DETAIL_PANEL_WIDTH, TOOL_PANEL_WIDTH } from './getViewerLayout';
+import { createStyles, DETAIL_PANEL_WIDTH, SHADOWS, SPACING } from '../../theme';
+import { TOOL_PANEL_WIDTH } from './getViewerLayout';
 
 const SLIDE_DISTANCE = 2 * SPACING.xxl;
 

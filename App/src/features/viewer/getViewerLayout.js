@@ -1,7 +1,6 @@
-import { SPACING, TOUCH_TARGET_SIZE } from '../../theme';
+import { DETAIL_PANEL_WIDTH, SPACING, TOUCH_TARGET_SIZE } from '../../theme';
 
 export const TOOL_PANEL_WIDTH = 304;
-export const DETAIL_PANEL_WIDTH = 360;
 /** The least width that two docked panels leave for the model. */
 const MIN_MODEL_WIDTH = 380;
 /** In a narrower area, the controls would cover the model beside a detail panel. */
