@@ -70,6 +70,13 @@ function findSidePlacement(grid, request, search, isAcceptable) {
   return null;
 }
 
+/** A label at `rect`, above or below `anchor`. Its leader ends at `endY`, clear of its round ends. */
+function createStackedPlacement(anchor, rect, endY) {
+  const { x, width, height } = rect;
+  const endX = MathUtils.clamp(anchor.x, x + height / 2, x + width - height / 2);
+  return { rect, direction: 0, leader: createLeader(anchor, { x: endX, y: endY }) };
+}
+
 /** For a label too wide to stand beside its anchor: above or below it. */
 function findStackedPlacement(grid, bounds, { anchor, width, height }) {
   const maxX = bounds.x + bounds.width - width - LEADER_STUB_DP;
@@ -78,11 +85,7 @@ function findStackedPlacement(grid, bounds, { anchor, width, height }) {
     const y = anchor.y + (rowOffset - 0.5) * height;
     const x = grid.slideRect({ x: startX, y, width, height }, 1, width);
     if (x === null) continue;
-    const end = {
-      x: MathUtils.clamp(anchor.x, x + height / 2, x + width - height / 2),
-      y: rowOffset < 0 ? y + height : y,
-    };
-    return { rect: { x, y, width, height }, direction: 0, leader: createLeader(anchor, end) };
+    return createStackedPlacement(anchor, { x, y, width, height }, rowOffset < 0 ? y + height : y);
   }
   return null;
 }
@@ -94,12 +97,8 @@ function getClampedPlacement(bounds, { anchor, width, height }) {
   const preferredY = isAbove ? anchor.y - gap - height : anchor.y + gap;
   const x = MathUtils.clamp(anchor.x - width / 2, bounds.x, bounds.x + bounds.width - width);
   const y = MathUtils.clamp(preferredY, bounds.y, bounds.y + bounds.height - height);
-  const end = {
-    x: MathUtils.clamp(anchor.x, x + height / 2, x + width - height / 2),
-    y: y + height / 2,
-  };
-  const leader = createLeader(anchor, end);
-  return { rect: { x, y, width, height }, direction: 0, leader, isOverSkin: true };
+  // The label's edge may lie on the anchor, so the leader runs under the label to its middle.
+  return createStackedPlacement(anchor, { x, y, width, height }, y + height / 2);
 }
 
 /**
@@ -190,7 +189,7 @@ export function createLabelPlacer(view, spheres, markerAnchors, obstacles) {
 
   /** For the first label only, which must be shown: as a last resort it ignores the obstacles. */
   function getGuaranteedPlacement(request) {
-    return findAnyPlacement(request) ?? getClampedPlacement(bounds, request);
+    return findAnyPlacement(request) ?? markOverSkin(getClampedPlacement(bounds, request));
   }
 
   return { findPlacement, findNearPlacement, getGuaranteedPlacement, occupy };

@@ -113,8 +113,7 @@ function isNearLabelled({ x, y }, labels) {
 }
 
 /** Appends to `labels` in order of rank. A ray is cast only for a label that has found room. */
-function addPointLabels(labels, candidates, placer, context, { limit, canCoverSkin }) {
-  const { view, model, options } = context;
+function addPointLabels(labels, candidates, placer, { view, model, options, limit, canCoverSkin }) {
   const labelledCodes = new Set([options.selectedMarker?.code, ...labels.map(({ code }) => code)]);
   let attemptCount = 0;
 
@@ -172,7 +171,7 @@ export function layoutLabels(view, model, options) {
     )
     .sort((a, b) => b.score - a.score);
   for (const pass of listPasses(view, options)) {
-    addPointLabels(labels, rankedCandidates, placer, { view, model, options }, pass);
+    addPointLabels(labels, rankedCandidates, placer, { view, model, options, ...pass });
   }
   return labels;
 }
